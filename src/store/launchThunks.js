@@ -1,0 +1,10 @@
+import { createDefaultDirectoryEntries } from './directories/directoryThunks';
+import { deleteAllUnreferencedPhotos } from './photos/photoThunks';
+
+/** Runs after rehydration, before the first screen and the first sync. */
+export function runLaunchTasks() {
+  return async (dispatch) => {
+    dispatch(createDefaultDirectoryEntries());
+    await dispatch(deleteAllUnreferencedPhotos());
+  };
+}
