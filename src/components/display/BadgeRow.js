@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/layout';
+
+export function BadgeRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
