@@ -1,0 +1,3 @@
+export function FabricListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UseItemSheet() {
+  return null;
+}

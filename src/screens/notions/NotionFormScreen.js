@@ -1,0 +1,3 @@
+export function NotionFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotionListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PatternDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PatternListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProjectFormScreen() {
+  return null;
+}

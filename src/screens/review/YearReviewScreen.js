@@ -1,0 +1,3 @@
+export function YearReviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShoppingItemSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestockFormScreen() {
+  return null;
+}
