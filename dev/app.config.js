@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Pintuck preview',
+  slug: 'pintuck-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+};
