@@ -1,7 +1,9 @@
 import { compareByCreation, compareStrings } from '../ordering';
-import { deriveRecordId } from '../records';
+import { deriveRecordId, getNextTimestamp } from '../records';
 
 export const PROJECT_QUEUE_ID = deriveRecordId('projectQueue');
+
+const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
 
 function getQueuedAt(project) {
   return project.queuedAt ?? project.createdAt;
@@ -27,4 +29,20 @@ export function orderQueuedProjects(projects, queueRecord) {
         compareStrings(getQueuedAt(first), getQueuedAt(second)) ||
         compareByCreation(first, second),
     );
+}
+
+/**
+ * Returns `currentTimestamp`, or 1 ms after the latest timestamp of `queuedProjects` and
+ * `queueRecord` when a device with a fast clock wrote a later one.
+ */
+export function getNextQueueTimestamp(queuedProjects, queueRecord, currentTimestamp) {
+  const timestamps = [...queuedProjects.map(getQueuedAt), queueRecord?.updatedAt].filter(Boolean);
+  return getNextTimestamp(timestamps.sort(compareStrings).at(-1), Date.parse(currentTimestamp));
+}
+
+/** Formats `position` as an English ordinal, such as `2nd` or `11th`. */
+export function formatQueuePosition(position) {
+  const isTeen = Math.floor(position / 10) % 10 === 1;
+  const suffix = isTeen ? undefined : ORDINAL_SUFFIXES[position % 10];
+  return `${position}${suffix ?? 'th'}`;
 }

@@ -3,3 +3,7 @@ export const PROJECT_STATUS_LABELS = {
   inProgress: 'In progress',
   completed: 'Completed',
 };
+
+export const PROJECT_STATUS_OPTIONS = Object.entries(PROJECT_STATUS_LABELS).map(
+  ([value, label]) => ({ value, label }),
+);
