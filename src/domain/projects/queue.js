@@ -40,6 +40,13 @@ export function getNextQueueTimestamp(queuedProjects, queueRecord, currentTimest
   return getNextTimestamp(timestamps.sort(compareStrings).at(-1), Date.parse(currentTimestamp));
 }
 
+/** Sorts `queue` by `draftIds`. Entries that sync added after the draft was made stay at the end. */
+export function applyDraftOrder(queue, draftIds) {
+  const draftIndexById = new Map(draftIds.map((id, index) => [id, index]));
+  const getDraftIndex = ({ id }) => draftIndexById.get(id) ?? draftIds.length;
+  return [...queue].sort((first, second) => getDraftIndex(first) - getDraftIndex(second));
+}
+
 /** Formats `position` as an English ordinal, such as `2nd` or `11th`. */
 export function formatQueuePosition(position) {
   const isTeen = Math.floor(position / 10) % 10 === 1;

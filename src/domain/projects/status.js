@@ -14,10 +14,13 @@ export function validateStatus(status, { previousStatus, plannedProjectCount }) 
   return { value: status };
 }
 
+export function isBeingCompleted(previousStatus, status) {
+  return status === 'completed' && previousStatus !== 'completed';
+}
+
 /** Returns the finish date that `project` has after moving to `status`. */
 export function resolveFinishDate(project, status, today) {
-  const isBeingCompleted = status === 'completed' && project.status !== 'completed';
-  return project.finishDate ?? (isBeingCompleted ? today : null);
+  return project.finishDate ?? (isBeingCompleted(project.status, status) ? today : null);
 }
 
 /** Returns the fields that follow from moving `project` to a different `status`. */

@@ -30,6 +30,11 @@ export function AddMaterialSheet({ projectId, onClose }) {
   });
   const { submitForm } = useSingleSubmit(form);
 
+  function changeKind(nextKind) {
+    setKind(nextKind);
+    setItemId(null);
+  }
+
   function saveMaterial(fields) {
     dispatch(addMaterial(stockItem, { ...fields, projectId }));
     onClose();
@@ -56,7 +61,7 @@ export function AddMaterialSheet({ projectId, onClose }) {
           kind={kind}
           selectedId={itemId}
           isHidden={isTypingQuantity}
-          onKindChange={setKind}
+          onKindChange={changeKind}
           onSelect={setItemId}
         />
         {stockItem && (

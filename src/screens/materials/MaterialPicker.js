@@ -30,7 +30,7 @@ export function MaterialPicker({ kind, selectedId, isHidden, onKindChange, onSel
   );
 
   return (
-    <View style={isHidden ? styles.hidden : styles.picker}>
+    <View aria-hidden={isHidden} style={isHidden ? styles.hidden : styles.picker}>
       <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={onKindChange} />
       <SearchInput
         label="Search materials"
@@ -65,7 +65,8 @@ export function MaterialPicker({ kind, selectedId, isHidden, onKindChange, onSel
 
 const styles = StyleSheet.create({
   picker: { flex: 1, gap: spacing.md },
-  hidden: { display: 'none' },
+  // `display: 'none'` would remove the native list, and its scroll offset with it.
+  hidden: { height: 0, marginBottom: -spacing.md, overflow: 'hidden' },
   list: { marginHorizontal: -spacing.sm, marginVertical: -spacing.sm },
   emptyMessage: { padding: spacing.xl, textAlign: 'center' },
 });

@@ -1,3 +1,13 @@
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { ProjectList } from './list/ProjectList';
+import { QueueEditor } from './list/QueueEditor';
+
 export function ProjectListScreen() {
-  return null;
+  const queueEditor = useDisclosure();
+
+  return queueEditor.isOpen ? (
+    <QueueEditor onClose={queueEditor.close} />
+  ) : (
+    <ProjectList onReorder={queueEditor.open} />
+  );
 }
