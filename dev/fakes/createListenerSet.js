@@ -1,0 +1,12 @@
+export function createListenerSet() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    notifyListeners() {
+      [...listeners].forEach((listener) => listener());
+    },
+  };
+}
