@@ -1,6 +1,6 @@
-import { getChangedFields } from '../../domain/records';
 import { resolveLinkedItemId } from '../../domain/shopping/shoppingItemForm';
 import { formatCount } from '../../domain/text';
+import { saveChangedFields } from '../records/saveChanges';
 import { getCurrentTimestamp, saveRecord } from '../records/saveRecords';
 import { deleteRecordWithUndo, saveRecordsWithUndo } from '../records/undoableWrites';
 import { snackbarShown } from '../snackbar/snackbarSlice';
@@ -17,13 +17,8 @@ export function addShoppingItem(initialFields, fields) {
 
 /** Saves those of `fields` that differ from `shoppingItem`, the record as the form opened. */
 export function updateShoppingItem(shoppingItem, fields) {
-  return (dispatch) => {
-    const itemId = resolveLinkedItemId(shoppingItem, fields);
-    const changedFields = getChangedFields(shoppingItem, { ...fields, itemId });
-    if (Object.keys(changedFields).length > 0) {
-      dispatch(saveRecord('shoppingItem', { id: shoppingItem.id, ...changedFields }));
-    }
-  };
+  const itemId = resolveLinkedItemId(shoppingItem, fields);
+  return saveChangedFields('shoppingItem', shoppingItem, { ...fields, itemId });
 }
 
 export function toggleBought({ id, bought }) {
