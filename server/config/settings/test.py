@@ -1,0 +1,2 @@
+from config.settings.development import *
+from config.settings.in_memory import *

@@ -1,0 +1,55 @@
+from dataclasses import dataclass
+from io import BytesIO
+
+from django.conf import settings
+from PIL import Image, ImageOps
+
+from photos.exceptions import InvalidImageError
+
+THUMBNAIL_SIZE = (400, 400)
+JPEG_QUALITY = 85
+START_OF_SCAN_MARKER = b"\xff\xda"
+# A progressive JPEG has about 10 scans, and the decoder passes over the whole image for each.
+MAX_SCAN_COUNT = 100
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    full: bytes
+    thumbnail: bytes
+
+
+def validate_jpeg(content: bytes) -> None:
+    """Raises `InvalidImageError` unless `content` is a decodable JPEG within the limits."""
+    pixel_limit_message = f"Image exceeds {settings.MAX_IMAGE_PIXELS} pixels."
+    try:
+        with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+            if image.width * image.height > settings.MAX_IMAGE_PIXELS:
+                raise InvalidImageError(pixel_limit_message)
+            if content.count(START_OF_SCAN_MARKER) > MAX_SCAN_COUNT:
+                raise InvalidImageError(f"Image exceeds {MAX_SCAN_COUNT} JPEG scans.")
+            # Decoding at 1/8 scale reads all of the data into 1/64 of the pixels.
+            image.draft(None, (1, 1))
+            image.load()
+    except Image.DecompressionBombError as error:
+        raise InvalidImageError(pixel_limit_message) from error
+    except (OSError, ValueError) as error:
+        raise InvalidImageError("Request body is not a decodable JPEG.") from error
+
+
+def process_jpeg(content: bytes) -> ProcessedImage:
+    """Returns `content` upright in both sizes, with no metadata but its color profile."""
+    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        ImageOps.exif_transpose(image, in_place=True)
+        icc_profile = image.info.get("icc_profile")
+        # The encoder copies some entries of `info`, such as the comment.
+        image.info.clear()
+        full = _encode_jpeg(image, icc_profile)
+        image.thumbnail(THUMBNAIL_SIZE)
+        return ProcessedImage(full=full, thumbnail=_encode_jpeg(image, icc_profile))
+
+
+def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()
