@@ -4,16 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../components/display/Banner';
+import { FirstSyncBanner } from '../screens/sync/FirstSyncBanner';
+import { useSlowFirstSyncProgress } from '../screens/sync/useSlowFirstSyncProgress';
 import { selectHasStorageError } from '../store/device/deviceSlice';
-import { selectIsSignedOut } from '../store/sync/syncStatusSlice';
+import { selectIsSignedOut, selectIsSyncPaused } from '../store/sync/syncStatusSlice';
 
 export function StatusBanners() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasStorageError = useSelector(selectHasStorageError);
   const isSignedOut = useSelector(selectIsSignedOut);
+  const isSyncPaused = useSelector(selectIsSyncPaused);
+  const firstSyncProgress = useSlowFirstSyncProgress();
 
-  if (!hasStorageError && !isSignedOut) {
+  if (!hasStorageError && !isSignedOut && !isSyncPaused && !firstSyncProgress) {
     return null;
   }
   return (
@@ -28,6 +32,10 @@ export function StatusBanners() {
       {isSignedOut && (
         <Banner tone="warning" icon="cloud-off-outline" message="Sync off — sign in to iCloud" />
       )}
+      {isSyncPaused && (
+        <Banner tone="warning" icon="cloud-lock-outline" message="Sync paused — see Settings" />
+      )}
+      {firstSyncProgress && <FirstSyncBanner progress={firstSyncProgress} />}
     </View>
   );
 }

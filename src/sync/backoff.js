@@ -1,5 +1,5 @@
 const INITIAL_DELAY_MS = 2000;
-export const MAX_BACKOFF_DELAY_MS = 300_000;
+const MAX_BACKOFF_DELAY_MS = 300_000;
 
 /** Returns the delay after `failureCount` consecutive failures. Jitter shortens it by up to half. */
 export function calculateBackoffDelay(failureCount) {

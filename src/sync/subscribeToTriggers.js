@@ -1,6 +1,6 @@
 import { selectSyncStatus } from '../store/sync/syncStatusSlice';
 
-export const EDIT_DEBOUNCE_MS = 750;
+const EDIT_DEBOUNCE_MS = 750;
 
 function subscribeToEdits(store, listener) {
   let previousSaveCount = selectSyncStatus(store.getState()).saveCount;

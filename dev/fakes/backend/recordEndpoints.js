@@ -3,9 +3,13 @@ import { findRecordError } from './findRecordError';
 const PAGE_SIZE = 500;
 const MAX_PUSH_RECORD_COUNT = 500;
 
-function findQuotaError(owner, record, { maxRecordCount }) {
+function findErrors(owner, record, { recordTypes, maxRecordCount }) {
+  const recordError = findRecordError(record, recordTypes);
+  if (recordError) {
+    return { record: [recordError] };
+  }
   const isOverQuota = !owner.rows.has(record.id) && owner.rows.size >= maxRecordCount;
-  return isOverQuota ? `Record quota of ${maxRecordCount} exceeded.` : null;
+  return isOverQuota ? { quota: [`Record quota of ${maxRecordCount} exceeded.`] } : null;
 }
 
 /** Stores `record` if it is strictly newer than the stored one, and returns whether it was. */
@@ -29,10 +33,9 @@ export function handlePush({ owner, settings, createCursor, notifyOwner }, recor
   const rejectedRecords = [];
   let hasChanged = false;
   for (const record of records) {
-    const error =
-      findRecordError(record, settings.recordTypes) ?? findQuotaError(owner, record, settings);
-    if (error) {
-      rejectedRecords.push({ id: record.id, errors: [error] });
+    const errors = findErrors(owner, record, settings);
+    if (errors) {
+      rejectedRecords.push({ id: record.id, errors });
     } else if (storeRecord(owner, record, createCursor)) {
       hasChanged = true;
     }

@@ -3,8 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { listPhotoIds, RECORD_TYPES_WITH_PHOTOS } from '../../domain/photos';
 import { isActiveRecord } from '../../domain/records';
 import { selectPhotoTable, selectReferencedPhotoIds } from '../photos/photoSelectors';
-import { selectLastSyncAt } from './syncSelectors';
-import { selectSyncStatus } from './syncStatusSlice';
 
 /** Returns a selector for the ids of the referenced photos whose Photo, if any, `isMatch`. */
 function createPhotoIdSelector(isMatch) {
@@ -45,20 +43,3 @@ export const selectEntriesWithFailedPhotos = createSelector(
     );
   },
 );
-
-/**
- * Returns `{ recordCount }` while a first sync pulls records, `{ photoCount, totalPhotoCount }`
- * while it downloads thumbnails, and otherwise `null`. Compare results with `shallowEqual`.
- */
-export function selectFirstSyncProgress(state) {
-  const { firstSyncRecordCount, errorKind } = selectSyncStatus(state);
-  if (firstSyncRecordCount === null || errorKind !== null) {
-    return null;
-  }
-  if (selectLastSyncAt(state) === null) {
-    return { recordCount: firstSyncRecordCount };
-  }
-  const totalPhotoCount = selectReferencedPhotoIds(state).size;
-  const photoCount = totalPhotoCount - selectPhotoIdsWithoutThumbnail(state).length;
-  return photoCount < totalPhotoCount ? { photoCount, totalPhotoCount } : null;
-}

@@ -14,7 +14,7 @@ async function pushBatch(session, records) {
       throw error;
     }
     if (records.length === 1) {
-      return [{ id: records[0].id, errors: [error.message] }];
+      return [{ id: records[0].id, errors: {} }];
     }
     const [firstHalf, secondHalf] = splitIntoBatches(records, Math.ceil(records.length / 2));
     return [...(await pushBatch(session, firstHalf)), ...(await pushBatch(session, secondHalf))];
@@ -23,7 +23,7 @@ async function pushBatch(session, records) {
 
 function createRejections(records, rejectedRecords) {
   const errorsById = new Map(rejectedRecords.map(({ id, errors }) => [id, errors]));
-  const isOverQuota = (id) => /quota/i.test(JSON.stringify(errorsById.get(id)));
+  const isOverQuota = (id) => 'quota' in errorsById.get(id);
   return Object.fromEntries(
     records
       .filter(({ id }) => errorsById.has(id))
