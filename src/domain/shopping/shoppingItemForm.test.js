@@ -1,3 +1,4 @@
+import { METRIC_SETTINGS, YARD_SETTINGS } from '../../../dev/testing/formatSettings';
 import { buildShoppingItem } from '../../../dev/testing/recordBuilders';
 import { getChangedFields } from '../records';
 import {
@@ -7,15 +8,12 @@ import {
   resolveLinkedItemId,
 } from './shoppingItemForm';
 
-const SETTINGS = { decimalSeparator: '.', currencyDecimals: 2, lengthUnit: 'metres' };
-const YARD_SETTINGS = { ...SETTINGS, lengthUnit: 'yards' };
-
 function buildValues(overrides) {
   return { ...createShoppingItemValues({}), name: 'Cupro lining', amount: '2', ...overrides };
 }
 
 test('needs only a name and an amount', () => {
-  expect(parseShoppingItemValues(buildValues(), SETTINGS).fields).toEqual({
+  expect(parseShoppingItemValues(buildValues(), METRIC_SETTINGS).fields).toEqual({
     name: 'Cupro lining',
     kind: 'fabric',
     unit: 'metres',
@@ -31,7 +29,7 @@ test.each([
   { kind: 'notion', notionUnit: 'pieces', expected: 'pieces' },
   { kind: 'notion', notionUnit: 'metres', expected: 'metres' },
 ])('stores a $kind in $expected when notionUnit is $notionUnit', ({ expected, ...values }) => {
-  expect(parseShoppingItemValues(buildValues(values), SETTINGS).fields.unit).toBe(expected);
+  expect(parseShoppingItemValues(buildValues(values), METRIC_SETTINGS).fields.unit).toBe(expected);
 });
 
 test.each([
@@ -43,7 +41,9 @@ test.each([
   [{ kind: 'notion', amount: '2.5' }, { amount: 'Pieces must be a whole number' }],
   [{ estUnitPrice: '-1' }, { estUnitPrice: 'Price must be 0 or more' }],
 ])('refuses %j', (values, expectedErrors) => {
-  expect(parseShoppingItemValues(buildValues(values), SETTINGS).errors).toEqual(expectedErrors);
+  expect(parseShoppingItemValues(buildValues(values), METRIC_SETTINGS).errors).toEqual(
+    expectedErrors,
+  );
 });
 
 test('stores typed yards as metres', () => {
@@ -69,7 +69,7 @@ test('previews the price of typed yards at a price per yard', () => {
 test('previews no price while the amount is invalid', () => {
   const values = buildValues({ amount: 'abc', estUnitPrice: '12' });
 
-  expect(previewEstimatedPrice(values, SETTINGS)).toBeNull();
+  expect(previewEstimatedPrice(values, METRIC_SETTINGS)).toBeNull();
 });
 
 test.each([

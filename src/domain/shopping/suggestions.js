@@ -11,14 +11,16 @@ function needsReorder({ record, isLowStock, isOverused, planned }) {
 
 /**
  * Returns the `stockItems` that reached a threshold above 0 or cannot cover their planned uses,
- * lowest `remainingRatio` first.
+ * lowest `remainingRatio` first. Used-up items accumulate over the years, so they come last.
  */
 export function listItemsToReorder(stockItems) {
   return stockItems
     .filter(needsReorder)
     .sort(
       (first, second) =>
-        first.remainingRatio - second.remainingRatio || compareByName(first, second),
+        Number(first.isUsedUp) - Number(second.isUsedUp) ||
+        first.remainingRatio - second.remainingRatio ||
+        compareByName(first, second),
     );
 }
 

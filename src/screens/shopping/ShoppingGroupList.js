@@ -49,6 +49,7 @@ export function ShoppingGroupList({ groups, onEdit, ...listProps }) {
       renderItem={renderCell}
       itemLayoutAnimation={CELL_TRANSITION}
       windowSize={WINDOW_SIZE}
+      onScrollBeginDrag={() => lastSwipedRef.current?.close()}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}

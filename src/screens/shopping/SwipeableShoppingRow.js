@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 
 import { deleteShoppingItem, toggleBought } from '../../store/shopping/shoppingThunks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/layout';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme/layout';
 import { ShoppingItemRow } from './ShoppingItemRow';
-import { SwipeAction } from './SwipeAction';
+import { SwipeActions } from './SwipeActions';
 import { useMoveToStock } from './useMoveToStock';
 import { useSwipeState } from './useSwipeState';
 
@@ -26,6 +26,11 @@ export const SwipeableShoppingRow = memo(function SwipeableShoppingRow({
   const dispatch = useDispatch();
   const moveToStock = useMoveToStock();
   const { isOpen, close, swipeableProps } = useSwipeState(lastSwipedRef);
+  const swipeDistance = useSharedValue(0);
+  // Offsets the swipe once the tick circle is out of view, so that the name stays readable.
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.max(0, swipeDistance.get() - MIN_TOUCH_TARGET) }],
+  }));
 
   function runAction(actionName) {
     close();
@@ -36,36 +41,36 @@ export const SwipeableShoppingRow = memo(function SwipeableShoppingRow({
     }
   }
 
-  function renderActions() {
-    return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
-        {ACTIONS.map(({ name, ...actionProps }) => (
-          <SwipeAction key={name} {...actionProps} onPress={() => runAction(name)} />
-        ))}
-      </View>
-    );
-  }
-
   return (
-    <Swipeable {...swipeableProps} overshootRight={false} renderRightActions={renderActions}>
-      <ShoppingItemRow
-        shoppingItem={shoppingItem}
-        onToggle={() => dispatch(toggleBought(shoppingItem))}
-        onPress={() => onEdit(shoppingItem)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
-        style={styles.row}
-      />
+    <Swipeable
+      {...swipeableProps}
+      overshootRight={false}
+      renderRightActions={(progress, translation) => (
+        <SwipeActions
+          actions={ACTIONS}
+          isOpen={isOpen}
+          translation={translation}
+          swipeDistance={swipeDistance}
+          onAction={runAction}
+        />
+      )}
+      childrenContainerStyle={styles.foreground}
+    >
+      <Animated.View style={[styles.content, isOpen && styles.swipedContent, contentStyle]}>
+        <ShoppingItemRow
+          shoppingItem={shoppingItem}
+          onToggle={() => dispatch(toggleBought(shoppingItem))}
+          onPress={() => onEdit(shoppingItem)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
+        />
+      </Animated.View>
     </Swipeable>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    paddingVertical: 6,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.lg,
-    backgroundColor: colors.surface,
-  },
-  actions: { flexDirection: 'row' },
+  foreground: { overflow: 'hidden', backgroundColor: colors.surface },
+  content: { paddingVertical: 6, paddingLeft: spacing.sm, paddingRight: spacing.lg },
+  swipedContent: { pointerEvents: 'none' },
 }));

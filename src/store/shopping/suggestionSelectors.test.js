@@ -60,11 +60,14 @@ test('suggests an item again once its shopping item is deleted', () => {
   expect(listSuggestedNames({ notion: [lowSnaps], shoppingItem })).toEqual(['Brass snaps']);
 });
 
-test('suggests the item with the lowest remaining ratio first', () => {
+test.each([
+  ['a nearly empty item before a fuller one', '-9', ['Calico', 'Brass snaps']],
+  ['a used-up item last', '-10', ['Brass snaps', 'Calico']],
+])('suggests %s', (_, quantity, expected) => {
   const fabric = buildFabric({ name: 'Calico', purchasedM: '10', lowThresholdM: '2' });
-  const stockAdjustment = [buildStockAdjustment({ itemId: fabric.id, quantity: '-9' })];
+  const stockAdjustment = [buildStockAdjustment({ itemId: fabric.id, quantity })];
 
   const names = listSuggestedNames({ notion: [lowSnaps], fabric: [fabric], stockAdjustment });
 
-  expect(names).toEqual(['Calico', 'Brass snaps']);
+  expect(names).toEqual(expected);
 });
