@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -10,9 +10,8 @@ import { useSingleSubmit } from '../../hooks/useValidatedForm';
 import { screenContent } from '../../theme/layout';
 import { Button } from '../controls/Button';
 import { KeyboardDismissButton } from '../controls/KeyboardDismissButton';
-import { TextButton } from '../controls/TextButton';
 import { ActionBar } from '../layout/ActionBar';
-import { HeaderItems } from '../layout/HeaderItems';
+import { FormHeader } from './FormHeader';
 import { FormScreenContext } from './useFormScreen';
 
 // Keeps the focused field, and the error or fraction keys under it, above the ActionBar.
@@ -32,8 +31,6 @@ export function FormScreen({ form, title, saveLabel, onSave, secondaryAction, ch
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const pendingTasksRef = useRef([]);
-
-  useLayoutEffect(() => navigation.setOptions({ headerTitle: title }), [navigation, title]);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     if (isSubmittedRef.current || (await confirmDiscard())) {
@@ -59,11 +56,7 @@ export function FormScreen({ form, title, saveLabel, onSave, secondaryAction, ch
 
   return (
     <FormProvider {...form}>
-      <HeaderItems
-        left={
-          <TextButton label="Cancel" variant="headerAction" onPress={() => navigation.goBack()} />
-        }
-      />
+      <FormHeader title={title} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}

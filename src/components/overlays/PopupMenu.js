@@ -1,10 +1,13 @@
-import { TouchableOpacity } from 'react-native';
+import { useRef } from 'react';
+import { Keyboard, TouchableOpacity } from 'react-native';
 import { Menu, MenuOption, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Icon } from '../icons/Icon';
+import { PopupMenuContent } from './PopupMenuContent';
+import { PopupMenuRenderer } from './PopupMenuRenderer';
 
 /**
  * A menu that opens from `children`, or from a "more" icon. `label` is the accessibility label.
@@ -13,9 +16,10 @@ import { Icon } from '../icons/Icon';
  */
 export function PopupMenu({ label, items, children }) {
   const styles = useStyles();
+  const menuRef = useRef(null);
 
   return (
-    <Menu>
+    <Menu ref={menuRef} renderer={PopupMenuRenderer} onOpen={Keyboard.dismiss}>
       <MenuTrigger
         accessible
         accessibilityRole="button"
@@ -28,6 +32,9 @@ export function PopupMenu({ label, items, children }) {
         {children ?? <Icon name="dots-horizontal-circle-outline" size={24} />}
       </MenuTrigger>
       <MenuOptions
+        renderOptionsContainer={(options) => (
+          <PopupMenuContent onEscape={() => menuRef.current.close()}>{options}</PopupMenuContent>
+        )}
         customStyles={{
           OptionTouchableComponent: TouchableOpacity,
           optionsContainer: styles.menu,

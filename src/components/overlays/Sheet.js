@@ -1,23 +1,24 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
-import { Keyboard, Pressable, useWindowDimensions } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, Pressable } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../../theme/layout';
-import { SheetBody } from './SheetBody';
-import { IsInSheetContext, SheetHeaderContext } from './sheetContexts';
-import { SHEET_HEADER_HEIGHT, SheetHeader } from './SheetHeader';
+import { moveAccessibilityFocus } from './moveAccessibilityFocus';
+import { SheetHeaderContext } from './sheetContexts';
+import { SheetPanel } from './SheetPanel';
+import { useKeyboardHeight } from './useKeyboardHeight';
+import { useOverlayStackEntry } from './useOverlayStack';
 
 const FADE_DURATION_MS = 150;
-const FULL_HEIGHT_SNAP_POINTS = ['94%'];
 
 /**
- * A bottom sheet that is open while it is mounted; `onClose` must unmount it. It renders at the
- * nearest OverlayProvider, so its children do not see the contexts of the calling screen.
+ * A bottom sheet that is open while it is mounted; `onClose` must unmount it.
+ *
+ * It renders at the nearest OverlayProvider, one commit after its caller. So `children` do not see
+ * the calling screen's contexts, and an input's text must be the state of a component among them:
+ * iOS reverts a keystroke whose `value` arrives a commit late, which moves the caret.
  *
  * By default it fits and scrolls `children`. With `isFullHeight`, `children` fill the sheet and
  * bring their own FlatList. `footer` stays visible above the keyboard.
@@ -31,9 +32,9 @@ export function Sheet({
   children,
 }) {
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top + spacing.md;
-  const windowSize = useWindowDimensions();
-  const [overlaySize, setOverlaySize] = useState(windowSize);
+  const overlayRef = useRef(null);
+  const { overlayId, isTopmost } = useOverlayStackEntry();
+  const keyboardHeight = useKeyboardHeight();
   const { confirmDiscard } = useConfirmation();
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -47,44 +48,30 @@ export function Sheet({
   return (
     <Portal>
       <Animated.View
+        // The portal host renders an array, in which unkeyed sheets would inherit each other's state.
+        key={overlayId}
+        ref={overlayRef}
         role="dialog"
         aria-label={title}
-        accessibilityViewIsModal
+        accessibilityViewIsModal={isTopmost}
+        accessibilityElementsHidden={!isTopmost}
         onAccessibilityEscape={requestClose}
         entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
-        onLayout={({ nativeEvent }) => setOverlaySize(nativeEvent.layout)}
         style={styles.overlay}
       >
         <Pressable accessible={false} onPress={requestClose} style={styles.backdrop} />
         <SheetHeaderContext value={{ title, onClose: requestClose }}>
-          <BottomSheet
-            // The library's default groups the whole sheet into one VoiceOver element.
-            accessible={false}
-            accessibilityRole="none"
-            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            enableDynamicSizing={!isFullHeight}
-            enablePanDownToClose={!hasUnsavedChanges}
-            // Only the header drags the sheet: wheels, calendars and lists need their own drags.
-            enableContentPanningGesture={false}
-            keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
-            keyboardBlurBehavior="restore"
-            topInset={topInset}
-            handleComponent={SheetHeader}
+          <SheetPanel
+            isFullHeight={isFullHeight}
+            canDragToClose={!hasUnsavedChanges}
+            keyboardHeight={isTopmost ? keyboardHeight : 0}
+            footer={footer}
+            onSettle={() => moveAccessibilityFocus(overlayRef.current)}
             onClose={onClose}
-            style={{ marginHorizontal: Math.max(0, (overlaySize.width - MAX_CONTENT_WIDTH) / 2) }}
-            backgroundStyle={styles.background}
           >
-            <IsInSheetContext value={true}>
-              <SheetBody
-                isFullHeight={isFullHeight}
-                availableHeight={overlaySize.height - topInset - SHEET_HEADER_HEIGHT}
-                footer={footer}
-              >
-                {children}
-              </SheetBody>
-            </IsInSheetContext>
-          </BottomSheet>
+            {children}
+          </SheetPanel>
         </SheetHeaderContext>
       </Animated.View>
     </Portal>
@@ -94,10 +81,4 @@ export function Sheet({
 const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -1,17 +1,21 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/layout';
+import { SheetScrollView } from './SheetScrollView';
 
-/** `availableHeight` is the most that the body may take while the keyboard is hidden. */
-export function SheetBody({ isFullHeight, availableHeight, footer, children }) {
+/**
+ * Avoids the keyboard by padding, and `maxHeight` includes that padding. The library's avoidance
+ * (BottomSheetTextInput) falls short by the gap above a native modal, which `measure` omits.
+ */
+export function SheetBody({ isFullHeight, maxHeight, keyboardHeight, footer, children }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
+  const paddingBottom = spacing.md + Math.max(keyboardHeight, insets.bottom);
   const footerView = (
-    <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>
+    <View testID="sheet-footer" style={[styles.content, styles.footer, { paddingBottom }]}>
+      {footer}
+    </View>
   );
 
   if (isFullHeight) {
@@ -23,14 +27,10 @@ export function SheetBody({ isFullHeight, availableHeight, footer, children }) {
     );
   }
   return (
-    <BottomSheetView style={{ maxHeight: availableHeight - keyboardHeight }}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+    <BottomSheetView style={{ maxHeight }}>
+      <SheetScrollView isKeyboardVisible={keyboardHeight > 0} contentStyle={styles.content}>
         {children}
-      </ScrollView>
+      </SheetScrollView>
       {footerView}
     </BottomSheetView>
   );
