@@ -1,29 +1,33 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-const JPEG_QUALITY = 0.8;
+const SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
+
+/** Returns whole pixels: iOS would draw a fractional edge partly transparent, as a line in the JPEG. */
+function scaleToFit({ width, height }, maxDimension) {
+  const scale = maxDimension / Math.max(width, height);
+  const scaleEdge = (length) => Math.max(1, Math.round(length * scale));
+  return { width: scaleEdge(width), height: scaleEdge(height) };
+}
 
 /**
- * Re-encodes the image at `uri` as an upright JPEG without metadata, whose longest edge is at most
- * `maxDimension`. Returns the URI of a temporary file.
+ * Re-encodes the image at `uri`, HEIC and PNG included, as an upright JPEG without the source's
+ * metadata, whose longest edge is at most `maxDimension`. Returns the URI of a temporary file.
  */
 async function resizeToJpeg(uri, maxDimension) {
   const context = ImageManipulator.manipulate(uri);
-  // The size is read after rendering, which applies the EXIF orientation.
-  const originalImage = await context.renderAsync();
-  const { width, height } = originalImage;
-  if (Math.max(width, height) > maxDimension) {
-    context.resize(width >= height ? { width: maxDimension } : { height: maxDimension });
-  }
-  const resizedImage = await context.renderAsync();
+  let originalImage;
+  let resizedImage;
   try {
-    const result = await resizedImage.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-    });
-    return result.uri;
+    // The size is read after rendering, which applies the EXIF orientation.
+    originalImage = await context.renderAsync();
+    if (Math.max(originalImage.width, originalImage.height) > maxDimension) {
+      resizedImage = await context.resize(scaleToFit(originalImage, maxDimension)).renderAsync();
+    }
+    const savedImage = await (resizedImage ?? originalImage).saveAsync(SAVE_OPTIONS);
+    return savedImage.uri;
   } finally {
     // A decoded camera image holds about 50 MB of native memory until it is released.
-    [context, originalImage, resizedImage].forEach((sharedObject) => sharedObject.release());
+    [context, originalImage, resizedImage].forEach((sharedObject) => sharedObject?.release());
   }
 }
 
