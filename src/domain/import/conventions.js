@@ -1,6 +1,6 @@
 import { detectDateOrder } from './cells/dateCell';
 import { detectDecimalSeparator } from './cells/numberCell';
-import { splitPrice } from './cells/priceCell';
+import { splitPrice } from './cells/splitPrice';
 
 /**
  * What holds for a whole file. An optional property is set only when some cells prove it and no

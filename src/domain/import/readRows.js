@@ -1,7 +1,8 @@
+import { createCellParser } from './cells/createCellParser';
 import { IMPORT_FIELDS } from './columns/importFields';
 import { getMappingError } from './columns/matchColumns';
 import { detectConventions } from './conventions';
-import { createQuestion, QUESTIONS } from './questions';
+import { QUESTIONS } from './questions';
 import { createRowReader } from './rows/createRowReader';
 import { readFabricRow } from './rows/readFabricRow';
 import { readNotionRow } from './rows/readNotionRow';
@@ -21,8 +22,7 @@ import { readPatternRow } from './rows/readPatternRow';
  * @property {Record<string, import('./columns/importFields').ImportField>} fields
  * @property {Record<string, import('./table/createTable').Column>} columnsByField
  * @property {import('./table/createTable').Column[]} unmatchedColumns
- * @property {import('./conventions').Conventions} conventions
- * @property {(questionKey: string, cell: object) => string | undefined} requestAnswer
+ * @property {Function} parseCell From `createCellParser`.
  */
 
 const ROW_READERS = { fabric: readFabricRow, notion: readNotionRow, pattern: readPatternRow };
@@ -30,6 +30,21 @@ const EXTRA_CELLS_ERROR =
   'It has more cells than there are columns. Put quotation marks around a value that contains a comma or semicolon.';
 const ASSUMED_UNIT_NOTICE =
   'Whole amounts without a unit are counted as pieces. For a length, write m or yd after the number.';
+
+/** @returns {ImportRow} */
+function readRow(tableRow, kind, fileContext) {
+  const rowReader = createRowReader(tableRow, fileContext);
+  const result = tableRow.hasExtraCells
+    ? { errors: [EXTRA_CELLS_ERROR] }
+    : ROW_READERS[kind](rowReader);
+  return {
+    rowNumber: tableRow.rowNumber,
+    name: result.fields?.name ?? rowReader.getText('name'),
+    warnings: result.errors ? [] : rowReader.warnings,
+    isPending: rowReader.pendingFieldNames.length > 0,
+    ...result,
+  };
+}
 
 /**
  * Reads each row of `table` as a record of `kind`.
@@ -46,38 +61,19 @@ export function readRows(table, { kind, mapping, answers, currency }) {
   if (mappingError) {
     return { rows: [], questions: [], notices: [], mappingError };
   }
-  const questionsByKey = {};
-  const pendingRowNumbers = new Set();
   const columnsByField = Object.fromEntries(
     mapping.map((fieldName, index) => [fieldName, table.columns[index]]),
   );
+  const conventions = detectConventions(table.rows, columnsByField, currency);
+  const { parseCell, questionsByKey } = createCellParser(conventions, answers);
   const fileContext = {
     fields: IMPORT_FIELDS[kind],
     columnsByField,
     unmatchedColumns: table.columns.filter((column, index) => mapping[index] === null),
-    conventions: detectConventions(table.rows, columnsByField, currency),
-    requestAnswer(questionKey, cell) {
-      questionsByKey[questionKey] ??= createQuestion(questionKey, cell);
-      if (!answers[questionKey]) {
-        pendingRowNumbers.add(cell.rowNumber);
-      }
-      return answers[questionKey];
-    },
+    parseCell,
   };
 
-  const rows = table.rows.map((tableRow) => {
-    const rowReader = createRowReader(tableRow, fileContext);
-    const result = tableRow.hasExtraCells
-      ? { errors: [EXTRA_CELLS_ERROR] }
-      : ROW_READERS[kind](rowReader);
-    return {
-      rowNumber: tableRow.rowNumber,
-      name: result.fields?.name ?? rowReader.getText('name'),
-      warnings: result.errors ? [] : rowReader.warnings,
-      isPending: pendingRowNumbers.has(tableRow.rowNumber),
-      ...result,
-    };
-  });
+  const rows = table.rows.map((tableRow) => readRow(tableRow, kind, fileContext));
   return {
     rows,
     // A fixed order keeps the questions in position on the screen while they are answered.

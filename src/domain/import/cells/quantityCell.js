@@ -5,7 +5,7 @@ import { parseQuantity } from '../../quantity';
 import { hasValue, PENDING_RESULT } from './cellResult';
 import { splitMeasure } from './measure';
 import { parseNumberCell } from './numberCell';
-import { findCellUnit, isLengthUnit, METRES_PER_UNIT } from './unitNames';
+import { findCellUnit, isLengthUnit, METRES_PER_UNIT, UNIT_MISMATCH_ERROR } from './unitNames';
 
 const STORED_DECIMALS = 6;
 const UNIT_ERROR = 'Use m, cm, yd, in or pieces';
@@ -72,7 +72,7 @@ export function parseStockCell(text, context, { rowUnit, purchaseUnit }) {
   const { numberText, unit: cellUnit } = splitMeasure(text);
   const unit = cellUnit ?? rowUnit ?? context.column.unit ?? purchaseUnit;
   if (isLengthUnit(unit) !== isLengthUnit(purchaseUnit)) {
-    return { error: 'Its unit doesn’t go with the amount bought' };
+    return { error: UNIT_MISMATCH_ERROR };
   }
   const amount = parseAmount(numberText, unit, context);
   return hasValue(amount) ? convertAmount(amount.value, unit, true) : amount;

@@ -21,6 +21,8 @@ const UNITS_BY_NAME = new Map(
 const COUNTED_UNIT =
   /^(each|ea|x|box(es)?|(unit|item|spool|reel|cone|skein|roll|pack|packet|card|set|pair)s?)$/;
 
+export const UNIT_MISMATCH_ERROR = 'Its unit doesn’t go with the amount bought';
+
 export const METRES_PER_UNIT = {
   metres: '1',
   centimetres: '0.01',

@@ -1,5 +1,7 @@
 import { Big } from 'big.js';
 
+import { createNumericInput } from '../../numericInput';
+import { parseWidthInput } from '../../width';
 import { hasValue, PENDING_RESULT } from './cellResult';
 import { splitMeasure } from './measure';
 import { parseNumberCell } from './numberCell';
@@ -20,7 +22,16 @@ function splitWidth(text) {
   return { numberText: first.numberText, unit: first.unit ?? splitMeasure(pairMatch[2]).unit };
 }
 
-/** Parses a width to a decimal string in centimetres. */
+function convertWidth(width, unit) {
+  const centimetres = Big(width).times(METRES_PER_UNIT[unit]).times(100).toFixed();
+  const { value, error } = parseWidthInput(centimetres, {
+    lengthUnit: 'metres',
+    decimalSeparator: '.',
+  });
+  return error ? { error } : { value: createNumericInput(value) };
+}
+
+/** Parses a width to a NumericInput in centimetres. */
 export function parseWidthCell(text, context) {
   const { numberText, unit: cellUnit } = splitWidth(text.replace(/ wide$/i, ''));
   const width = parseNumberCell(numberText, context);
@@ -34,7 +45,5 @@ export function parseWidthCell(text, context) {
   if (!unit) {
     return PENDING_RESULT;
   }
-  return isLengthUnit(unit)
-    ? { value: Big(width.value).times(METRES_PER_UNIT[unit]).times(100).toFixed(2) }
-    : { error: 'Use cm or inches' };
+  return isLengthUnit(unit) ? convertWidth(width.value, unit) : { error: 'Use cm or inches' };
 }

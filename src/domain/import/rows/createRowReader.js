@@ -1,52 +1,44 @@
 import { unescapeCellText } from '../../export/textEscaping';
-import { parseNotes } from '../../validation';
 
 const PLACEHOLDER = /^([-–—?]+|n\/a|unknown)$/i;
-const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR)!)$/;
 const MAX_QUOTED_LENGTH = 40;
 
 function abbreviateText(text) {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 
-/** Returns the error that `text` is in every field, or `undefined`. */
-function getTextError(text) {
-  return SPREADSHEET_ERROR.test(text)
-    ? 'The spreadsheet shows an error here'
-    : parseNotes(text).error;
-}
-
 /**
- * Reads the cells of one table row by field name, and collects its warnings and the cells that go
- * into its notes.
+ * Reads the cells of one table row by field name, and collects its warnings, the cells that go
+ * into its notes and the fields that await an answer.
  *
  * @param {import('../readRows').FileContext} fileContext
  */
 export function createRowReader({ rowNumber, cells }, fileContext) {
-  const { columnsByField, unmatchedColumns, conventions } = fileContext;
+  const { fields, columnsByField, unmatchedColumns, parseCell } = fileContext;
   const noteColumns = [...unmatchedColumns];
   const warnings = [];
+  const pendingFieldNames = [];
 
   const getRawText = (column) => (column && cells[column.cellIndex]) ?? '';
   const getColumnText = (column) => unescapeCellText(getRawText(column));
   const getText = (fieldName) => getColumnText(columnsByField[fieldName]);
 
   /** @returns {import('../cells/cellResult').CellResult} It is empty for an empty or absent cell. */
-  function parseCell(fieldName, parser, parserOptions) {
+  function readCell(fieldName, parser, parserOptions) {
     const column = columnsByField[fieldName];
     const rawText = getRawText(column);
     if (rawText === '' || (fieldName !== 'name' && PLACEHOLDER.test(rawText))) {
       return {};
     }
-    const text = unescapeCellText(rawText);
-    const error = getTextError(text);
-    const requestAnswer = (questionKey) =>
-      fileContext.requestAnswer(questionKey, { rowNumber, header: column.header, text });
-    return error ? { error } : parser(text, { column, conventions, requestAnswer }, parserOptions);
+    const result = parseCell({ column, rowNumber, rawText }, parser, parserOptions);
+    if (result.isPending) {
+      pendingFieldNames.push(fieldName);
+    }
+    return result;
   }
 
   function formatProblem(fieldName, error) {
-    const subject = columnsByField[fieldName]?.header ?? fileContext.fields[fieldName].label;
+    const subject = columnsByField[fieldName]?.header ?? fields[fieldName].label;
     const text = getText(fieldName);
     return text ? `${subject} “${abbreviateText(text)}”: ${error}.` : `${subject}: ${error}.`;
   }
@@ -58,9 +50,9 @@ export function createRowReader({ rowNumber, cells }, fileContext) {
     }
   }
 
-  /** Like `parseCell`, and moves text that cannot be read into the notes. */
+  /** Like `readCell`, and moves text that cannot be read into the notes. */
   function readOptionalCell(fieldName, parser, parserOptions) {
-    const result = parseCell(fieldName, parser, parserOptions);
+    const result = readCell(fieldName, parser, parserOptions);
     if (result.error || result.isKeptInNotes) {
       moveToNotes(fieldName, result.error);
     }
@@ -76,8 +68,9 @@ export function createRowReader({ rowNumber, cells }, fileContext) {
 
   return {
     warnings,
+    pendingFieldNames,
     getText,
-    parseCell,
+    readCell,
     readOptionalCell,
     moveToNotes,
     formatProblem,

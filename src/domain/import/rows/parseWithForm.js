@@ -10,7 +10,7 @@ const REQUIRED_FIELD_NAMES = ['name', 'quantity', 'notes'];
  * @returns {{ fields: object } | { errors: string[] }}
  */
 export function parseWithForm(rowReader, { values, defaultValues, parseValues }) {
-  const name = rowReader.parseCell('name', parseLineCell);
+  const name = rowReader.readCell('name', parseLineCell);
   if (name.error) {
     return { errors: [rowReader.formatProblem('name', name.error)] };
   }

@@ -20,13 +20,13 @@ import { readUnitPrice } from './readUnitPrice';
 const FORM_SETTINGS = { lengthUnit: 'metres', decimalSeparator: '.' };
 
 /** A row that gives only what is left is read as a purchase of that amount. */
-function readPurchase({ getText, parseCell, formatProblem }, kind) {
-  const rowUnit = parseCell('unit', parseUnitCell);
+function readPurchase({ getText, readCell, formatProblem }, kind) {
+  const rowUnit = readCell('unit', parseUnitCell);
   if (rowUnit.error) {
     return { errors: [formatProblem('unit', rowUnit.error)] };
   }
   const fieldName = !getText('quantity') && getText('remaining') ? 'remaining' : 'quantity';
-  const { value, error, isPending } = parseCell(fieldName, parsePurchasedCell, {
+  const { value, error, isPending } = readCell(fieldName, parsePurchasedCell, {
     kind,
     rowUnit: rowUnit.value,
   });

@@ -1,79 +1,62 @@
-import { Big } from 'big.js';
-
 import { deriveUnitPrice, validatePriceLimit } from '../../money';
-import { hasValue } from '../cells/cellResult';
-import { parseCurrencyCell, parsePriceCell } from '../cells/priceCell';
-import { isLengthUnit, METRES_PER_UNIT } from '../cells/unitNames';
+import { METRES_PER_YARD } from '../../units';
+import { isSameCurrency } from '../cells/currencySigns';
+import { parsePriceCell } from '../cells/priceCell';
 
 const PRICE_COLUMNS = [
   { fieldName: 'unitPrice', columnBasis: 'unit' },
   { fieldName: 'price' },
   { fieldName: 'totalPrice', columnBasis: 'total' },
 ];
-// Shops price by the metre or the yard, whatever unit a length is noted in.
-const PRICING_UNITS = {
-  centimetres: 'metres',
-  millimetres: 'metres',
-  inches: 'yards',
-  feet: 'yards',
-};
-const STORED_DECIMALS = 10;
 // The most that rounding to two decimals changes a price by.
 const ROUNDING_ERROR = 0.00501;
 
-function convertToUnitPrice({ amount, basis, unit }, { quantity, fileUnit }) {
-  if (basis === 'total') {
-    return validatePriceLimit(deriveUnitPrice(amount, quantity));
-  }
-  const pricingUnit = unit ?? PRICING_UNITS[fileUnit] ?? fileUnit;
-  if (isLengthUnit(pricingUnit) !== isLengthUnit(fileUnit)) {
-    return { error: 'Its unit doesn’t go with the amount bought' };
-  }
-  const isStoredUnit = pricingUnit === 'metres' || !isLengthUnit(pricingUnit);
-  return validatePriceLimit(
-    isStoredUnit
-      ? Big(amount).round(STORED_DECIMALS).toFixed()
-      : deriveUnitPrice(amount, METRES_PER_UNIT[pricingUnit]),
-  );
+/** A currency other than the app's stays in the notes, since no record field holds it. */
+function parseCurrencyCell(text, { conventions }) {
+  const sign = text.toUpperCase();
+  return { value: sign, isKeptInNotes: !isSameCurrency(sign, conventions.currency) };
 }
 
-function parseUnitPriceCell(text, context, options) {
-  const price = parsePriceCell(text, context, options);
-  if (!hasValue(price)) {
-    return price;
+/**
+ * Combines the price of a cell with `previousUnitPrice`, that of an earlier price column, if any.
+ *
+ * @returns {import('../../validation').ParseResult}
+ */
+function combinePrices(previousUnitPrice, { unitPrice, totalPrice }, quantity) {
+  const cellUnitPrice = unitPrice ?? deriveUnitPrice(totalPrice, quantity);
+  if (!previousUnitPrice) {
+    return validatePriceLimit(cellUnitPrice);
   }
-  return options.purchase ? convertToUnitPrice(price.value, options.purchase) : {};
-}
-
-/** Returns the price to keep when a later column gives `otherPrice`, or `null` if they conflict. */
-function reconcilePrices(unitPrice, otherPrice, quantity) {
-  const difference = Math.abs(Number(unitPrice) - Number(otherPrice));
+  const difference = Math.abs(Number(previousUnitPrice) - Number(cellUnitPrice));
   if (difference * Number(quantity) <= ROUNDING_ERROR) {
-    return unitPrice;
+    return { value: previousUnitPrice };
   }
-  // The unit price was rounded from the total, which is therefore the exact figure.
-  return difference * Number(METRES_PER_UNIT.yards) <= ROUNDING_ERROR ? otherPrice : null;
+  // A unit price, possibly per yard, that was rounded from the total is less exact than the total.
+  return difference * Number(METRES_PER_YARD) <= ROUNDING_ERROR
+    ? validatePriceLimit(cellUnitPrice)
+    : { error: 'Doesn’t agree with the row’s other price' };
 }
 
 /**
  * Returns the price per metre or piece: `'0'` when the row has none, and `null` while it awaits an
  * answer. Without a `purchase`, it only raises the questions of the price cells.
  */
-export function readUnitPrice(rowReader, purchase) {
-  const rowCurrencySign = rowReader.readOptionalCell('currency', parseCurrencyCell).value;
+export function readUnitPrice({ readOptionalCell, moveToNotes }, purchase) {
+  const rowCurrencySign = readOptionalCell('currency', parseCurrencyCell).value;
   let unitPrice;
   for (const { fieldName, columnBasis } of PRICE_COLUMNS) {
-    const options = { columnBasis, rowCurrencySign, purchase };
-    const { value, isPending } = rowReader.readOptionalCell(fieldName, parseUnitPriceCell, options);
-    if (isPending) {
+    const options = { columnBasis, rowCurrencySign, purchaseUnit: purchase?.fileUnit };
+    const price = readOptionalCell(fieldName, parsePriceCell, options);
+    if (price.isPending) {
       return null;
     }
-    const reconciledPrice =
-      unitPrice && value ? reconcilePrices(unitPrice, value, purchase.quantity) : value;
-    if (reconciledPrice === null) {
-      rowReader.moveToNotes(fieldName, 'Not the amount times the unit price');
+    const { value, error } = price.value
+      ? combinePrices(unitPrice, price.value, purchase.quantity)
+      : {};
+    if (error) {
+      moveToNotes(fieldName, error);
     }
-    unitPrice = reconciledPrice ?? unitPrice;
+    unitPrice = value ?? unitPrice;
   }
   return unitPrice ?? '0';
 }
