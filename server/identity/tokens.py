@@ -9,6 +9,7 @@ import jwt
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PublicKey
 from jwt.utils import base64url_decode, base64url_encode
 
+ALGORITHM = "EdDSA"
 AUDIENCE = "pintuck"
 LEEWAY_SECONDS = 60
 MAX_LIFETIME_SECONDS = 15 * 60
@@ -35,7 +36,7 @@ def verify_token(token: str) -> Identity:
         raise jwt.InvalidTokenError("Claim sub must be the thumbprint of header jwk.")
     if not all(isinstance(claims[name], int | float) for name in ("iat", "exp")):
         raise jwt.InvalidTokenError("Claims iat and exp must be numbers.")
-    if claims["exp"] - claims["iat"] > MAX_LIFETIME_SECONDS:
+    if claims["exp"] > claims["iat"] + MAX_LIFETIME_SECONDS:
         raise jwt.InvalidTokenError(f"Token lifetime exceeds {MAX_LIFETIME_SECONDS} seconds.")
     return Identity(owner_id=claims["sub"], expires_at=claims["exp"] + LEEWAY_SECONDS)
 
@@ -61,8 +62,8 @@ def _load_public_key(jwk: object) -> Ed25519PublicKey:
 def _decode_claims(token: str, public_key: Ed25519PublicKey) -> dict[str, Any]:
     return jwt.decode(
         token,
-        public_key,
-        algorithms=["EdDSA"],
+        jwt.Key.load(public_key, ALGORITHM),
+        algorithms=[ALGORITHM],
         audience=AUDIENCE,
         leeway=LEEWAY_SECONDS,
         options={"require": ["sub", "aud", "iat", "exp"]},

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from io import BytesIO
 
 from django.conf import settings
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from photos.exceptions import InvalidImageError
 
@@ -11,6 +11,16 @@ JPEG_QUALITY = 85
 START_OF_SCAN_MARKER = b"\xff\xda"
 # A progressive JPEG has about 10 scans, and the decoder passes over the whole image for each.
 MAX_SCAN_COUNT = 100
+
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -39,14 +49,21 @@ def validate_jpeg(content: bytes) -> None:
 
 def process_jpeg(content: bytes) -> ProcessedImage:
     """Returns `content` upright in both sizes, with no metadata but its color profile."""
-    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
-        ImageOps.exif_transpose(image, in_place=True)
+    with Image.open(BytesIO(content), formats=["JPEG"]) as upload:
+        image = _apply_orientation(upload)
         icc_profile = image.info.get("icc_profile")
         # The encoder copies some entries of `info`, such as the comment.
         image.info.clear()
         full = _encode_jpeg(image, icc_profile)
         image.thumbnail(THUMBNAIL_SIZE)
         return ProcessedImage(full=full, thumbnail=_encode_jpeg(image, icc_profile))
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the EXIF data, and raises if any tag is malformed.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:

@@ -11,9 +11,10 @@ class OwnerKey:
     """A random identity key that signs tokens as the app does."""
 
     def __init__(self):
-        self.private_key = Ed25519PrivateKey.generate()
-        self.jwk = OKPAlgorithm.to_jwk(self.private_key.public_key(), as_dict=True)
-        self.owner_id = calculate_thumbprint(self.private_key.public_key())
+        private_key = Ed25519PrivateKey.generate()
+        self.signing_key = jwt.Key.load(private_key, "EdDSA")
+        self.jwk = OKPAlgorithm.to_jwk(private_key.public_key(), as_dict=True)
+        self.owner_id = calculate_thumbprint(private_key.public_key())
 
     def build_claims(self, **overrides):
         """An override of None removes the claim."""
@@ -23,7 +24,7 @@ class OwnerKey:
 
     def sign_token(self, **claim_overrides):
         claims = self.build_claims(**claim_overrides)
-        return jwt.encode(claims, self.private_key, "EdDSA", headers={"jwk": self.jwk})
+        return jwt.encode(claims, self.signing_key, headers={"jwk": self.jwk})
 
     def build_headers(self):
         return {"Authorization": f"Bearer {self.sign_token()}"}

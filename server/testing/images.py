@@ -17,13 +17,18 @@ def build_jpeg(size=(800, 600), **options):
     return encode_image(Image.new("RGB", size, "seagreen"), **options)
 
 
+def build_exif(values_by_tag):
+    exif = Image.Exif()
+    exif.update(values_by_tag)
+    return exif
+
+
 def build_camera_jpeg():
     """Returns 800 x 600 pixels with orientation 6 and a GPS tag. Upright, the top is white."""
     image = Image.new("L", (800, 600), "black")
     image.paste("white", (0, 0, 400, 600))
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 0.0)}
+    gps_tags = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 0.0)}
+    exif = build_exif({ExifTags.Base.Orientation: 6, ExifTags.IFD.GPSInfo: gps_tags})
     return encode_image(image, exif=exif)
 
 

@@ -6,6 +6,7 @@ from typing import Any
 import environ
 
 from config.settings.database import build_database_settings
+from config.settings.storage import build_storage_settings
 
 env = environ.Env()
 
@@ -93,22 +94,7 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # Photo files
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default="") or BASE_DIR / "media"
-
-STORAGES: dict[str, Any] = {
-    "default": {
-        "BACKEND": "django.core.files.storage.FileSystemStorage",
-        "OPTIONS": {"allow_overwrite": True},
-    }
-}
-if env.str("S3_BUCKET", default=""):
-    STORAGES["default"] = {
-        "BACKEND": "storages.backends.s3.S3Storage",
-        "OPTIONS": {
-            "bucket_name": env.str("S3_BUCKET"),
-            "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
-            "region_name": env.str("S3_REGION", default="") or None,
-        },
-    }
+STORAGES = {"default": build_storage_settings(env)}
 
 # API
 
