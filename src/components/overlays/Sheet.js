@@ -56,11 +56,12 @@ export function Sheet({
         accessibilityViewIsModal={isTopmost}
         accessibilityElementsHidden={!isTopmost}
         onAccessibilityEscape={requestClose}
-        entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
         style={styles.overlay}
       >
-        <Pressable accessible={false} onPress={requestClose} style={styles.backdrop} />
+        <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.overlay}>
+          <Pressable accessible={false} onPress={requestClose} style={styles.backdrop} />
+        </Animated.View>
         <SheetHeaderContext value={{ title, onClose: requestClose }}>
           <SheetPanel
             isFullHeight={isFullHeight}
