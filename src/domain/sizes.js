@@ -1,6 +1,7 @@
 import { compareByName } from './ordering';
-import { normalizeName } from './text';
+import { formatCount, normalizeName } from './text';
 
+const SIZE_WORD_PREFIX = /^(size(\s*:\s*|\s+|(?=\d)|$))+/;
 const LETTER_SIZE = /^(?:(\d)x|(x*))([sl])$/;
 const SIZE_ALIASES = new Map([
   ['small', 's'],
@@ -9,8 +10,9 @@ const SIZE_ALIASES = new Map([
 ]);
 const SIZE_GROUPS = { numeric: 0, letter: 1, other: 2 };
 
+/** Trims, lowercases, collapses spaces and drops a leading word `size`. The result may be empty. */
 export function normalizeSize(text) {
-  return normalizeName(text).replace(/^(size(\s*:\s*|\s+|(?=\d)))+/, '');
+  return normalizeName(text).replace(SIZE_WORD_PREFIX, '');
 }
 
 /** Returns the distance from `m` (`xs` is −2, `2xl` is 3), or `null` for any other size. */
@@ -54,4 +56,19 @@ export function sortSizes(sizes) {
 /** Formats a normalized `size` for display: `xl` becomes `XL`. */
 export function formatSize(size) {
   return size.replace(/(^|[\s/–-])((?:\dx|x*)[sl]|m)(?=$|[\s/–-])/g, (text) => text.toUpperCase());
+}
+
+/** Summarizes non-empty `sizes` as `6–24` or `XS–XXL`, or as a count when they share no scale. */
+export function formatSizeRange(sizes) {
+  if (sizes.length === 1) {
+    return formatSize(sizes[0]);
+  }
+  const hasOneScale =
+    sizes.every((size) => Number.isFinite(Number(size))) ||
+    sizes.every((size) => size === 'm' || LETTER_SIZE.test(size));
+  if (!hasOneScale) {
+    return formatCount(sizes.length, 'size');
+  }
+  const sortedSizes = sortSizes(sizes);
+  return formatSize(`${sortedSizes[0]}–${sortedSizes.at(-1)}`);
 }
