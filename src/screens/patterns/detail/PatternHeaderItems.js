@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { TextButton } from '../../../components/controls/TextButton';
+import { HeaderItems } from '../../../components/layout/HeaderItems';
+import { PopupMenu } from '../../../components/overlays/PopupMenu';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { deleteRecordWithUndo } from '../../../store/records/undoableWrites';
+
+export function PatternHeaderItems({ pattern, hasProjects }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { confirmAction } = useConfirmation();
+
+  async function deletePattern() {
+    const isConfirmed = await confirmAction({
+      title: `Delete “${pattern.name}”?`,
+      message: hasProjects ? 'The projects made from it stay, and keep their sizes.' : undefined,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      dispatch(deleteRecordWithUndo('pattern', pattern.id, 'Pattern deleted'));
+    }
+  }
+
+  const menuItems = [
+    {
+      label: 'Delete pattern',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onSelect: deletePattern,
+    },
+  ];
+
+  return (
+    <HeaderItems
+      right={
+        <>
+          <TextButton
+            label="Edit"
+            variant="headerAction"
+            onPress={() => navigation.navigate('PatternForm', { patternId: pattern.id })}
+          />
+          <PopupMenu label="More actions" items={menuItems} />
+        </>
+      }
+    />
+  );
+}
