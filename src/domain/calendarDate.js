@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the `YYYY-MM-DD` day of `instant` (a Date, ISO timestamp or epoch ms) in the device's time zone. */
 export function toCalendarDate(instant) {

@@ -1,11 +1,6 @@
-import { MAX_FIBRE_COUNT, MAX_NAME_LENGTH } from './limits';
-import { capitalizeFirstLetter, normalizeName } from './text';
-import { parseOptionalText } from './validation';
+import { normalizeName } from './text';
 
-/**
- * @typedef {{ fibre: string, percent: number }[]} Composition Fibre names are lowercase.
- * @typedef {{ fibre: string, percent: string }} CompositionRow A row as it is typed in the form.
- */
+/** @typedef {{ fibre: string, percent: number }[]} Composition Fibre names are lowercase. */
 
 export const COMMON_FIBRES = [
   'cotton',
@@ -55,65 +50,4 @@ export function parseComposition(text) {
 
 export function formatFibreShare({ fibre, percent }) {
   return `${percent}% ${fibre}`;
-}
-
-/** @returns {CompositionRow[]} */
-export function toCompositionRows(composition) {
-  return composition.map(({ fibre, percent }) => ({
-    fibre: capitalizeFirstLetter(fibre),
-    percent: String(percent),
-  }));
-}
-
-function parsePercent(text) {
-  const percent = /^\d+$/.test(text.trim()) ? Number(text) : 0;
-  return percent >= 1 && percent <= 100 ? percent : null;
-}
-
-export function sumPercentages(rows) {
-  return rows.reduce((total, row) => total + (parsePercent(row.percent) ?? 0), 0);
-}
-
-/**
- * Validates the form's `rows`. No rows is valid: the fibre content is unknown.
- *
- * @returns {import('./validation').ParseResult} `value` is a Composition.
- */
-export function parseCompositionRows(rows) {
-  const filledRows = rows.filter((row) => row.fibre.trim() !== '' || row.percent.trim() !== '');
-  const composition = filledRows.map((row) => ({
-    fibre: normalizeName(row.fibre),
-    percent: parsePercent(row.percent),
-  }));
-  const fibres = composition.map(({ fibre }) => fibre);
-  const overlongFibre = fibres
-    .map((fibre) => parseOptionalText(fibre, MAX_NAME_LENGTH))
-    .find(({ error }) => error);
-
-  if (composition.length > MAX_FIBRE_COUNT) {
-    return { error: `Use ${MAX_FIBRE_COUNT} fibres or fewer` };
-  }
-  if (fibres.includes('')) {
-    return { error: 'Name each fibre' };
-  }
-  if (overlongFibre) {
-    return overlongFibre;
-  }
-  if (new Set(fibres).size < fibres.length) {
-    return { error: 'Each fibre can appear only once' };
-  }
-  if (composition.some(({ percent }) => percent === null)) {
-    return { error: 'Percentages must be whole numbers from 1 to 100' };
-  }
-  if (composition.length > 0 && sumPercentages(filledRows) !== 100) {
-    return { error: 'Composition must total 100%' };
-  }
-  return { value: composition };
-}
-
-/** Returns the common fibres that complete `typedText` and are not yet in `rows`. */
-export function suggestFibres(typedText, rows) {
-  const prefix = normalizeName(typedText);
-  const usedFibres = rows.map(({ fibre }) => normalizeName(fibre));
-  return COMMON_FIBRES.filter((fibre) => fibre.startsWith(prefix) && !usedFibres.includes(fibre));
 }

@@ -16,3 +16,9 @@ export function capitalizeFirstLetter(text) {
 export function normalizeName(text) {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
+
+/** Returns `A`, `A and B`, `A, B and C`, or `A, B and 3 more`. */
+export function formatNameList(names) {
+  const parts = names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} more`] : names;
+  return parts.length === 1 ? parts[0] : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+}

@@ -17,3 +17,7 @@ export const COLOR_LABELS = {
   gold: 'Gold',
   silver: 'Silver',
 };
+
+export function formatColors(colors) {
+  return colors.map((color) => COLOR_LABELS[color] ?? color).join(', ');
+}

@@ -1,7 +1,7 @@
-import { parseCompositionRows, toCompositionRows } from '../composition';
 import { formatLimit, MAX_STRETCH_PERCENT, MAX_WEIGHT_GSM } from '../limits';
 import { createNumericInput } from '../numericInput';
 import { parseWidthInput } from '../width';
+import { parseCompositionRows, toCompositionRows } from './compositionForm';
 import { createItemValues, parseItemValues } from './itemForm';
 
 function parseOptionalInteger(text, { min, max }) {

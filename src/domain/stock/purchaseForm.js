@@ -1,5 +1,5 @@
 import { isPositive } from '../decimal';
-import { deriveUnitPrice, validatePriceLimit } from '../money';
+import { calculateLineAmount, deriveUnitPrice, validatePriceLimit } from '../money';
 import {
   createNumericInput,
   parseMoneyInput,
@@ -51,5 +51,29 @@ export function parsePurchaseValues(values, settings) {
   return {
     quantity,
     unitPrice: validatePriceLimit(deriveUnitPrice(totalPrice.value ?? '0', quantity.value)),
+  };
+}
+
+/** Returns `{ unitPrice, totalPrice }`, or `null` while the amount or the price is invalid. */
+export function calculatePurchasePrices(values, settings) {
+  const { quantity, unitPrice } = parsePurchaseValues(values, settings);
+  if (!quantity.value || !unitPrice?.value) {
+    return null;
+  }
+  const totalPrice = calculateLineAmount(
+    quantity.value,
+    unitPrice.value,
+    settings.currencyDecimals,
+  );
+  return { unitPrice: unitPrice.value, totalPrice };
+}
+
+/** Returns the values that change when the owner switches to the other price field. */
+export function switchPriceMode(values, settings) {
+  const priceMode = values.priceMode === 'unitPrice' ? 'totalPrice' : 'unitPrice';
+  const prices = calculatePurchasePrices(values, settings);
+  return {
+    priceMode,
+    [priceMode]: prices ? createZeroableInput(prices[priceMode]) : values[priceMode],
   };
 }

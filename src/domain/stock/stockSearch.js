@@ -31,3 +31,11 @@ export function searchStockItems(stockItems, query) {
     return articleNo.startsWith(prefix) || containsAllWords(text, words);
   });
 }
+
+/** Finds the item whose whole article number is `articleNo`, ignoring case. */
+export function findByArticleNo(stockItems, articleNo) {
+  const key = normalizeSearchText(articleNo);
+  return key === ''
+    ? undefined
+    : stockItems.find(({ record }) => getSearchKeys(record).articleNo === key);
+}

@@ -14,6 +14,7 @@ import { selectCurrencyDecimals } from '../settings/settingSelectors';
  *
  * @typedef {import('../../domain/stock/stockLevel').StockLevel & {
  *   id: string, kind: 'fabric' | 'notion', name: string, record: object, worth: string,
+ *   shopIds: string[],
  * }} StockItem
  */
 
@@ -58,7 +59,8 @@ const createStockItem = memoizeByRecord(
       level.unitPrice,
       currencyDecimals,
     );
-    return { ...level, id: record.id, kind, name: record.name, record, worth };
+    const shopIds = [record, ...(restocks ?? [])].map(({ shopId }) => shopId);
+    return { ...level, id: record.id, kind, name: record.name, record, worth, shopIds };
   },
 );
 
