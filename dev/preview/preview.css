@@ -13,6 +13,12 @@ textarea:focus {
   outline: none;
 }
 
+/* A browser scrolls `overflow: hidden` to an input that takes focus while its sheet slides in. */
+[role='dialog'],
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 select,
 input[type='date'] {
   min-height: 46px;

@@ -5,6 +5,7 @@ export function readPreviewOptions(search) {
     profile: query.get('profile') ?? 'sample',
     device: query.get('device') ?? '1',
     isSignedOut: query.get('icloud') === 'off',
+    cloudAccount: query.get('icloud'),
     usesFakeBackend: query.get('backend') === 'fake',
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
   };

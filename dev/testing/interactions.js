@@ -1,10 +1,14 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 
+/** Does not await the handler, which may itself be awaiting an alert. */
 export async function pressByRole(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const element = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export function pressButton(name) {

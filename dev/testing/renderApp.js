@@ -24,6 +24,8 @@ export async function renderApp({
   tabRoute,
   route,
 } = {}) {
+  // Lists and navigators set state from timers, which would otherwise fire outside `act`.
+  jest.useFakeTimers();
   const { store, services } = createTestStore({
     records,
     services: {

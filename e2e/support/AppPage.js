@@ -24,7 +24,7 @@ export class AppPage {
   }
 
   waitUntilLaunched() {
-    return this.page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+    return this.page.getByRole('button').first().waitFor({ timeout: 90_000 });
   }
 
   // Inactive tabs and covered screens stay in the DOM under `aria-hidden`.
@@ -74,7 +74,7 @@ export class AppPage {
   /** Presses the button `name` of the topmost sheet and waits until that sheet has closed. */
   async submitSheet(name) {
     const sheets = this.page.getByRole('dialog');
-    await this.getButton(name).waitFor();
+    await this.getButton(name).click({ trial: true });
     const sheetCount = await sheets.count();
     await this.pressButton(name);
     await expect(sheets).toHaveCount(sheetCount - 1);

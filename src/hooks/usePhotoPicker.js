@@ -1,52 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useContext } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { deleteUnreferencedPhotos, importPhoto } from '../store/photos/photoThunks';
-import { useConfirmation } from './useConfirmation';
+import { DraftPhotoIdsContext } from '../components/photos/DraftPhotosProvider';
+import { importPhoto } from '../store/photos/photoThunks';
+import { usePermissionAlert } from './usePermissionAlert';
 import { useServices } from './useServices';
 
-const PERMISSION_ALERTS = {
-  camera: {
-    title: 'Camera access is off',
-    message: 'To take photos, open Settings, choose Pintuck and turn on Camera.',
-  },
-  library: {
-    title: 'Photo access is off',
-    message: 'To choose photos, open Settings, choose Pintuck and allow access to Photos.',
-  },
-};
-
 /**
- * Picks and stores photos. On unmount, it deletes the picked photos that no record refers to, so a
- * cancelled form leaves no files behind.
+ * Returns `pickPhotos(source, maxCount)`, which resolves to the ids of the stored photos, including
+ * those stored before a failure.
  *
  * @param {'photo' | 'receipt'} purpose
  */
 export function usePhotoPicker(purpose) {
   const dispatch = useDispatch();
-  const { alerts, crashReporter, imagePicker, system } = useServices();
-  const { confirmAction } = useConfirmation();
-  const [importedIds] = useState(() => new Set());
+  const { alerts, crashReporter, imagePicker } = useServices();
+  const showPermissionAlert = usePermissionAlert();
+  const draftPhotoIds = useContext(DraftPhotoIdsContext);
 
-  useEffect(() => {
-    return () => {
-      dispatch(deleteUnreferencedPhotos([...importedIds]));
-    };
-  }, [dispatch, importedIds]);
-
-  async function showPermissionAlert(source) {
-    const alert = {
-      ...PERMISSION_ALERTS[source],
-      confirmLabel: 'Open Settings',
-      cancelLabel: 'Not now',
-    };
-    if (await confirmAction(alert)) {
-      await system.openSettings();
-    }
-  }
-
-  /** Resolves to the ids of the stored photos, including those stored before a failure. */
-  async function pickPhotos(source, maxCount) {
+  return async function pickPhotos(source, maxCount) {
     const photoIds = [];
     try {
       const { isDenied, images } = await imagePicker.pickImages({ source, maxCount });
@@ -55,7 +27,7 @@ export function usePhotoPicker(purpose) {
       }
       for (const image of images.slice(0, maxCount)) {
         const photoId = await dispatch(importPhoto(image, purpose));
-        importedIds.add(photoId);
+        draftPhotoIds.add(photoId);
         photoIds.push(photoId);
       }
     } catch (error) {
@@ -66,7 +38,5 @@ export function usePhotoPicker(purpose) {
       });
     }
     return photoIds;
-  }
-
-  return pickPhotos;
+  };
 }

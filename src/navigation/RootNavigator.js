@@ -3,8 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { AppSnackbar } from '../components/overlays/AppSnackbar';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
+import { ScreenSnackbar } from '../components/overlays/ScreenSnackbar';
+import { DraftPhotosProvider } from '../components/photos/DraftPhotosProvider';
 import { FabricFormScreen } from '../screens/fabrics/FabricFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { NotionFormScreen } from '../screens/notions/NotionFormScreen';
@@ -22,8 +23,21 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+function renderScreenLayout({ children }) {
+  return (
+    <>
+      {children}
+      <ScreenSnackbar />
+    </>
+  );
+}
+
 function renderModalLayout({ children }) {
-  return <OverlayProvider>{children}</OverlayProvider>;
+  return (
+    <DraftPhotosProvider>
+      <OverlayProvider>{renderScreenLayout({ children })}</OverlayProvider>
+    </DraftPhotosProvider>
+  );
 }
 
 export function RootNavigator({ initialState }) {
@@ -34,7 +48,7 @@ export function RootNavigator({ initialState }) {
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <OverlayProvider>
         <StatusBanners />
-        <Stack.Navigator screenOptions={getStackScreenOptions}>
+        <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={getStackScreenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
           {/* StockDetail covers the tab bar, so the screens that it links to are in this stack too. */}
           <Stack.Screen name="StockDetail" component={StockDetailScreen} />
@@ -54,7 +68,6 @@ export function RootNavigator({ initialState }) {
             options={FULL_SCREEN_OPTIONS}
           />
         </Stack.Navigator>
-        <AppSnackbar />
       </OverlayProvider>
     </NavigationContainer>
   );

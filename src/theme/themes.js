@@ -1,13 +1,15 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as paperTheme } from 'react-native-paper';
 
 import { darkColors, lightColors } from './colors';
 
-function createPaperTheme(baseTheme, colors, inverseColors) {
+function createPaperTheme({ isDark }) {
+  const [colors, inverseColors] = isDark ? [darkColors, lightColors] : [lightColors, darkColors];
   return {
-    ...baseTheme,
+    ...paperTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...paperTheme.colors,
       ...colors,
       onBackground: colors.text,
       onSurface: colors.text,
@@ -21,8 +23,8 @@ function createPaperTheme(baseTheme, colors, inverseColors) {
   };
 }
 
-export const lightTheme = createPaperTheme(MD3LightTheme, lightColors, darkColors);
-export const darkTheme = createPaperTheme(MD3DarkTheme, darkColors, lightColors);
+export const lightTheme = createPaperTheme({ isDark: false });
+export const darkTheme = createPaperTheme({ isDark: true });
 
 export function createNavigationTheme({ dark, colors }) {
   return {

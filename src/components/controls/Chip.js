@@ -12,7 +12,12 @@ export function Chip({ label, count, trailingIcon, isSelected, ...touchableProps
   const color = isSelected ? 'onPrimary' : 'text';
 
   return (
-    <Touchable aria-checked={isSelected} style={styles.target} {...touchableProps}>
+    <Touchable
+      aria-label={count === undefined ? label : `${label} ${count}`}
+      aria-checked={isSelected}
+      style={styles.target}
+      {...touchableProps}
+    >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <AppText variant="secondaryStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}

@@ -1,12 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/layout';
 import { MAX_FONT_SCALES, typography } from '../../theme/typography';
-import { IsInSheetContext } from '../overlays/sheetContexts';
 import { useInputFrameStyles } from './useInputFrameStyles';
 
 /** A text input in a frame. `leading` and `trailing` are rendered inside the frame. */
@@ -24,8 +22,6 @@ export function Input({
   const frameStyles = useInputFrameStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const InputComponent = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
 
   function handleFocus() {
     setIsFocused(true);
@@ -47,7 +43,7 @@ export function Input({
       ]}
     >
       {leading}
-      <InputComponent
+      <TextInput
         multiline={multiline}
         maxFontSizeMultiplier={MAX_FONT_SCALES.text}
         placeholderTextColor={colors.textSecondary}

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 
 /** `label` is the accessibility label. `action` is an IconButton at the trailing edge. */
-export function SearchInput({ label, placeholder, value, onChangeText, action, style }) {
+export function SearchInput({ label, value, onChangeText, action, style, ...inputProps }) {
   const styles = useStyles();
   const isInSheet = useContext(IsInSheetContext);
 
@@ -16,7 +16,7 @@ export function SearchInput({ label, placeholder, value, onChangeText, action, s
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={placeholder}
+      {...inputProps}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useSingleSubmit } from '../../hooks/useValidatedForm';
 import { spacing } from '../../theme/layout';
@@ -26,16 +26,18 @@ export function FormSheet({
     onClose();
   }
 
+  function submitSheet() {
+    // With the keyboard open, a field with an error could be out of view.
+    Keyboard.dismiss();
+    return submitForm(saveAndClose);
+  }
+
   const footer = (
     <View style={styles.actions}>
       {destructiveAction && (
         <Button variant="destructive" {...destructiveAction} style={styles.destructiveButton} />
       )}
-      <Button
-        label={saveLabel}
-        onPress={() => submitForm(saveAndClose)}
-        style={styles.saveButton}
-      />
+      <Button label={saveLabel} onPress={submitSheet} style={styles.saveButton} />
     </View>
   );
 

@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { replaceFraction } from '../../domain/fractions';
+import { replaceFraction, YARD_FRACTIONS } from '../../domain/fractions';
 import { formatQuantityInput } from '../../domain/numericInput';
 import { getDisplayUnit, UNIT_SYMBOLS } from '../../domain/units';
 import { useFormatSettings } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
-import { FractionKeys } from './FractionKeys';
+import { SuggestionChips } from '../controls/SuggestionChips';
 import { LengthUnitToggle } from './LengthUnitToggle';
 import { TextField } from './TextField';
+
+// The decimal pad has no slash.
+const FRACTION_KEYS = YARD_FRACTIONS.map(({ glyph }) => glyph);
 
 /**
  * Edits a NumericInput in the stored `unit`. With `canSwitchUnit`, the unit symbol of a length
@@ -43,7 +46,9 @@ export function QuantityField({ name, unit, canSwitchUnit = false, ...fieldProps
         }
         {...fieldProps}
       />
-      {displayUnit === 'yards' && wasFocused && <FractionKeys onPress={insertFraction} />}
+      {displayUnit === 'yards' && wasFocused && (
+        <SuggestionChips suggestions={FRACTION_KEYS} onPress={insertFraction} />
+      )}
     </View>
   );
 }

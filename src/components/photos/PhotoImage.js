@@ -35,6 +35,11 @@ export function PhotoImage({
     }
   }, [syncController, needsDownload, photoId]);
 
+  function handleLoadError() {
+    setUnreadablePhoto(photo);
+    syncController.requestPhoto(photoId);
+  }
+
   if (!path || photo === unreadablePhoto) {
     return (
       <View testID="photo-placeholder" style={[styles.container, style]}>
@@ -50,7 +55,7 @@ export function PhotoImage({
         recyclingKey={photoId}
         contentFit={contentFit}
         cachePolicy="memory"
-        onError={() => setUnreadablePhoto(photo)}
+        onError={handleLoadError}
         style={styles.image}
       />
     </View>

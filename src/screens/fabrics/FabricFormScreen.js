@@ -1,3 +1,14 @@
+import { createFabricValues, parseFabricValues } from '../../domain/stock/fabricForm';
+import { ItemEditor } from '../stock/form/ItemEditor';
+import { FabricSections } from './FabricSections';
+
 export function FabricFormScreen() {
-  return null;
+  return (
+    <ItemEditor
+      kind="fabric"
+      createValues={createFabricValues}
+      parseValues={parseFabricValues}
+      KindSections={FabricSections}
+    />
+  );
 }

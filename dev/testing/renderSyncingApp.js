@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+
+import { saveRecord } from '../../src/store/records/saveRecords';
+import { createFakeCloudAccount, createFakeCloudStore } from '../fakes/createFakeCloudStore';
+import { createFakeSyncServices } from '../fakes/createFakeSyncServices';
+import { renderApp } from './renderApp';
+import { OWNER_KEY, waitForPropagation } from './syncDevices';
+
+/** Runs `action`, then waits for the sync that follows it. Returns the result of `action`. */
+export function actAndSync(action) {
+  return act(async () => {
+    const result = await action();
+    await waitForPropagation();
+    return result;
+  });
+}
+
+/**
+ * Renders Settings with sync started, and waits for the first run. Needs fake timers.
+ *
+ * @param {object | null} [options.account] The iCloud account; `null` is signed out.
+ * @param {import('../fakes/createFakeApi').Fault} [options.fault]
+ */
+export async function renderSyncingApp({
+  account = createFakeCloudAccount([OWNER_KEY]),
+  backend,
+  fault,
+} = {}) {
+  const syncServices = createFakeSyncServices({
+    backend,
+    cloudStore: createFakeCloudStore(account),
+  });
+  if (fault) {
+    syncServices.api.addFault(fault);
+  }
+  const clock = { getTime: () => Date.now() };
+  const app = await renderApp({ tab: 'Settings', services: { ...syncServices, clock } });
+  await actAndSync(app.syncController.start);
+
+  const saveAndSync = (type, record) =>
+    actAndSync(() => app.store.dispatch(saveRecord(type, record)));
+  return { ...app, saveAndSync };
+}

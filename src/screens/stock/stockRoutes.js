@@ -1,0 +1,1 @@
+export const FORM_ROUTE_NAMES = { fabric: 'FabricForm', notion: 'NotionForm' };
