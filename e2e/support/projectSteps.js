@@ -10,6 +10,10 @@ export async function openProjectList(app) {
   await app.getButton('New project').waitFor();
 }
 
+export function filterProjects(app, filterLabel) {
+  return app.selectMenuItem(/^Status filter/, filterLabel);
+}
+
 /** Ends on the new project's detail screen. `status` is `want`, `inProgress` or `completed`. */
 export async function addProject(app, { name, status = 'want' }) {
   await openProjectList(app);

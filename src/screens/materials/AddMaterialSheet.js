@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Sheet } from '../../components/overlays/Sheet';
+import { useKeyboardHeight } from '../../components/overlays/useKeyboardHeight';
 import { NEW_MATERIAL_VALUES, parseNewMaterialValues } from '../../domain/projects/materialForms';
 import { useSingleSubmit, useValidatedForm } from '../../hooks/useValidatedForm';
 import { addMaterial } from '../../store/projects/materialThunks';
@@ -18,7 +18,7 @@ import { MaterialQuantitySection } from './MaterialQuantitySection';
  */
 export function AddMaterialSheet({ projectId, onClose }) {
   const dispatch = useDispatch();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const [kind, setKind] = useState('fabric');
   const [itemId, setItemId] = useState(null);
   const stockItem = useSelector((state) => selectStockItem(state, kind, itemId));

@@ -1,16 +1,16 @@
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/display/ListRow';
-import { RECORD_ICONS } from '../../components/icons/recordIcons';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { isZero } from '../../domain/decimal';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getPlaceholderIcon } from '../stock/placeholderIcon';
 
 export const MATERIAL_THUMBNAIL_SIZE = 42;
 
 /** A fabric or notion with its price and remaining stock. */
 export function StockItemRow({ stockItem, ...rowProps }) {
-  const { name, kind, unit, unitPrice, remaining, isOverused, record } = stockItem;
+  const { name, unit, unitPrice, remaining, isOverused, record } = stockItem;
   const { formatQuantity, formatUnitPrice } = useFormatters();
   const priceText = isZero(unitPrice) ? 'No price' : formatUnitPrice(unitPrice, unit);
   const details = joinDetails([record.articleNo, priceText]);
@@ -26,7 +26,7 @@ export function StockItemRow({ stockItem, ...rowProps }) {
         <Thumbnail
           photoId={record.photoIds?.[0]}
           size={MATERIAL_THUMBNAIL_SIZE}
-          placeholderIcon={RECORD_ICONS[kind]}
+          placeholderIcon={getPlaceholderIcon(stockItem)}
         />
       }
       trailing={

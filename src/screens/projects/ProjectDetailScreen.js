@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
+import { NotesCard } from '../../components/display/NotesCard';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SectionCard } from '../../components/layout/SectionCard';
@@ -39,11 +39,7 @@ export function ProjectDetailScreen({ route }) {
           <PhotoStrip photoIds={project.photoIds} />
         </SectionCard>
       )}
-      {Boolean(project.notes) && (
-        <SectionCard icon="note-text-outline" title="Notes">
-          <AppText selectable>{project.notes}</AppText>
-        </SectionCard>
-      )}
+      <NotesCard notes={project.notes} />
       {saleSheet.isOpen && <SaleSheet project={project} onClose={saleSheet.close} />}
     </ScrollScreen>
   );

@@ -9,6 +9,7 @@ import {
   selectActiveRecords,
   selectRecordTable,
 } from '../records/recordSelectors';
+import { selectOpenShoppingItemsByProjectId } from '../shopping/shoppingSelectors';
 import { selectProjectCosts, selectUsesByProjectId } from './costSelectors';
 import { selectOrderedProjects, selectQueuePositions } from './queueSelectors';
 
@@ -42,11 +43,6 @@ const createProjectSummary = memoizeByRecord(
   },
 );
 
-const selectProjectIdsNeedingItems = createSelector(
-  [(state) => selectActiveRecords(state, 'shoppingItem')],
-  (items) => new Set(items.filter(({ bought }) => !bought).map(({ projectId }) => projectId)),
-);
-
 /** Returns a ProjectSummary for each active project, in list order. */
 export const selectProjectSummaries = createSelector(
   [
@@ -56,9 +52,9 @@ export const selectProjectSummaries = createSelector(
     selectUsesByProjectId,
     selectProjectCosts,
     selectQueuePositions,
-    selectProjectIdsNeedingItems,
+    selectOpenShoppingItemsByProjectId,
   ],
-  (projects, patternsById, fabricsById, usesByProjectId, costs, positions, idsNeedingItems) =>
+  (projects, patternsById, fabricsById, usesByProjectId, costs, positions, openItemsByProjectId) =>
     projects.map((project) =>
       createProjectSummary(
         project,
@@ -67,7 +63,7 @@ export const selectProjectSummaries = createSelector(
           findFabricPhotoId(project, usesByProjectId.get(project.id), fabricsById),
         costs.get(project.id),
         positions.get(project.id),
-        idsNeedingItems.has(project.id),
+        openItemsByProjectId.has(project.id),
       ),
     ),
 );

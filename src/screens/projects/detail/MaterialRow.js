@@ -12,6 +12,7 @@ import { getMaterialUnit } from '../../../domain/projects/materialUse';
 import { useFormatSettings, useFormatters } from '../../../hooks/useFormatters';
 import { selectStockItem } from '../../../store/stock/stockSelectors';
 import { MATERIAL_THUMBNAIL_SIZE } from '../../materials/StockItemRow';
+import { getPlaceholderIcon } from '../../stock/placeholderIcon';
 import { MaterialStockNote } from './MaterialStockNote';
 
 export const MaterialRow = memo(function MaterialRow({ materialUse, onSelect }) {
@@ -36,7 +37,7 @@ export const MaterialRow = memo(function MaterialRow({ materialUse, onSelect }) 
         <Thumbnail
           photoId={stockItem?.record.photoIds?.[0]}
           size={MATERIAL_THUMBNAIL_SIZE}
-          placeholderIcon={RECORD_ICONS[itemKind]}
+          placeholderIcon={stockItem ? getPlaceholderIcon(stockItem) : RECORD_ICONS[itemKind]}
         />
       }
       trailing={

@@ -6,14 +6,14 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { PriceField } from '../../../components/form/PriceField';
 import { createSaleValues, parseSaleValues } from '../../../domain/projects/projectForm';
 import { getChangedFields } from '../../../domain/records';
+import { useToday } from '../../../hooks/useToday';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { getCurrentDate } from '../../../store/device/deviceSlice';
 import { updateProject } from '../../../store/projects/projectThunks';
 
 export function SaleSheet({ project, onClose }) {
   const dispatch = useDispatch();
   const [initialProject] = useState(project);
-  const [today] = useState(() => dispatch(getCurrentDate()));
+  const today = useToday();
   const form = useValidatedForm({
     defaultValues: createSaleValues(initialProject, today),
     parseValues: (values, settings) => parseSaleValues(values, settings, project),

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { createProjectValues, parseProjectValues } from '../../../domain/projects/projectForm';
 import { getChangedFields } from '../../../domain/records';
+import { useInitialSelector } from '../../../hooks/useInitialSelector';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { getCurrentDate } from '../../../store/device/deviceSlice';
 import { selectAllowedSizes } from '../../../store/projects/projectSelectors';
@@ -29,7 +29,7 @@ export function useProjectForm({ projectId, initialFields = {} } = {}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const store = useStore();
-  const [savedProject] = useState(() => selectRecord(store.getState(), 'project', projectId));
+  const savedProject = useInitialSelector((state) => selectRecord(state, 'project', projectId));
   const form = useValidatedForm({
     defaultValues: createProjectValues(savedProject ?? initialFields),
     parseValues: (values, settings) =>
