@@ -1,10 +1,13 @@
 export const SERIF_FONT_FAMILY = 'Gelasio_600SemiBold';
 
+// Gelasio's default old-style digits make a 0 look like the letter o.
+const serif = { fontFamily: SERIF_FONT_FAMILY, fontVariant: ['lining-nums'] };
+
 export const typography = {
-  largeTitle: { fontFamily: SERIF_FONT_FAMILY, fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: SERIF_FONT_FAMILY, fontSize: 26, lineHeight: 33 },
-  headline: { fontFamily: SERIF_FONT_FAMILY, fontSize: 22, lineHeight: 28 },
-  groupTitle: { fontFamily: SERIF_FONT_FAMILY, fontSize: 18, lineHeight: 24 },
+  largeTitle: { ...serif, fontSize: 32, lineHeight: 40 },
+  title: { ...serif, fontSize: 26, lineHeight: 33 },
+  headline: { ...serif, fontSize: 22, lineHeight: 28 },
+  groupTitle: { ...serif, fontSize: 18, lineHeight: 24 },
   headerAction: { fontSize: 17, lineHeight: 22 },
   rowTitle: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 20 },

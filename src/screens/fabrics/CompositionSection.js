@@ -44,7 +44,7 @@ export function CompositionSection() {
         ))}
         {rows.length === 0 ? (
           <AppText variant="secondary">
-            Add each fibre, or paste the label into one row: 70% wool 30% nylon.
+            Add the fibres one by one, or paste a whole label, such as “70% wool 30% nylon”.
           </AppText>
         ) : (
           <View style={styles.footer}>
