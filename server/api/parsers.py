@@ -7,7 +7,7 @@ from rest_framework.parsers import JSONParser
 
 # A parsed value takes up to 200 bytes, so a 16 MiB body of tiny values would take over 400 MB.
 # A full push of typical records has about 20,000 delimiters.
-MAX_DELIMITER_COUNT = 750_000
+MAX_DELIMITER_COUNT = 500_000
 
 
 class BoundedJSONParser(JSONParser):

@@ -1,3 +1,4 @@
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -6,7 +7,7 @@ from PIL import ExifTags, Image
 
 from photos.exceptions import InvalidImageError
 
-THUMBNAIL_SIZE = (400, 400)
+THUMBNAIL_SIDE_PIXELS = 400
 JPEG_QUALITY = 85
 START_OF_SCAN_MARKER = b"\xff\xda"
 # A progressive JPEG has about 10 scans, and the decoder passes over the whole image for each.
@@ -54,16 +55,28 @@ def process_jpeg(content: bytes) -> ProcessedImage:
         icc_profile = image.info.get("icc_profile")
         # The encoder copies some entries of `info`, such as the comment.
         image.info.clear()
-        full = _encode_jpeg(image, icc_profile)
-        image.thumbnail(THUMBNAIL_SIZE)
-        return ProcessedImage(full=full, thumbnail=_encode_jpeg(image, icc_profile))
+        return ProcessedImage(
+            full=_encode_jpeg(image, icc_profile),
+            thumbnail=_encode_jpeg(_create_thumbnail(image), icc_profile),
+        )
 
 
 def _apply_orientation(image: Image.Image) -> Image.Image:
     # ImageOps.exif_transpose also rewrites the EXIF data, and raises if any tag is malformed.
-    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, struct.error):
+        # The EXIF header or the orientation tag itself is malformed.
+        return image
     transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
     return image if transposition is None else image.transpose(transposition)
+
+
+def _create_thumbnail(image: Image.Image) -> Image.Image:
+    # Image.thumbnail rounds the short side of a very narrow image to 0, which cannot be encoded.
+    scale = min(1, THUMBNAIL_SIDE_PIXELS / max(image.size))
+    size = [max(1, round(side * scale)) for side in image.size]
+    return image.resize(size, reducing_gap=2)
 
 
 def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:

@@ -16,9 +16,8 @@ def read_photo_content(photo: Photo, size: PhotoSize) -> bytes | None:
         upload = read_file(photo, "upload")
         if upload is not None:
             return upload
-        # A worker may have processed and deleted the upload since `photo` was loaded.
-        photo.refresh_from_db()
-    return read_file(photo, size) if photo.status == PhotoStatus.PROCESSED else None
+    # Whatever the status, a worker may have replaced the upload since `photo` was loaded.
+    return read_file(photo, size)
 
 
 def sum_photo_bytes(owner_id: str) -> int:

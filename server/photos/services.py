@@ -14,7 +14,7 @@ from sync.events import send_changed_event
 
 
 def store_upload(owner_id: str, photo_id: UUID, content: bytes) -> Photo:
-    """Stores `content` unless the photo's files exist: an id names one image for good."""
+    """Stores `content` unless the photo's files exist: the image of an id is immutable."""
     # Two transactions, so that the owner's pushes do not wait for the file storage.
     reserved_photo = _reserve_photo(owner_id, photo_id, len(content))
     with transaction.atomic():
@@ -34,14 +34,13 @@ def process_upload(photo_pk: int) -> None:
     if photo is None:
         return
     upload = read_file(photo, "upload")
-    if upload is None:
-        raise FileNotFoundError(f"Photo with pk {photo_pk} has no upload file.")
-
-    image = process_jpeg(upload)
-    write_file(photo, "full", image.full)
-    write_file(photo, "thumbnail", image.thumbnail)
+    # A row from a database backup can predate the run that replaced its upload.
+    if upload is not None:
+        image = process_jpeg(upload)
+        write_file(photo, "full", image.full)
+        write_file(photo, "thumbnail", image.thumbnail)
+        photo.byte_count = len(image.full) + len(image.thumbnail)
     photo.status = PhotoStatus.PROCESSED
-    photo.byte_count = len(image.full) + len(image.thumbnail)
     photo.save(update_fields=["status", "byte_count"])
     transaction.on_commit(partial(send_changed_event, photo.owner_id))
     transaction.on_commit(partial(delete_file, photo, "upload"))

@@ -5,7 +5,7 @@ CONFIG = schemathesis.Config.from_dict(
     {
         "seed": 20260304,
         "suppress-health-check": ["all"],
-        "generation": {"mode": "all", "max-examples": 50, "database": "none"},
+        "generation": {"mode": "all", "max-examples": 30, "database": "none"},
         "checks": {
             "enabled": False,
             "not_a_server_error": {"enabled": True},

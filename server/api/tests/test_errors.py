@@ -14,7 +14,7 @@ from testing.endpoints import get_page, post_json_text
         pytest.param(b'{"records": ["\xff"]}', "JSON parse error", id="invalid UTF-8"),
         pytest.param("1" * 5000, "JSON parse error", id="long integer"),
         pytest.param("[" * 100_000, "nested too deeply", id="deep nesting"),
-        pytest.param("[" + "{}," * 400_000 + "{}]", "exceeds 750000", id="too many values"),
+        pytest.param("[" + "{}," * 250_000 + "{}]", "exceeds 500000", id="too many values"),
     ],
 )
 def test_unparsable_json_gets_400(api_client, body, expected_detail):

@@ -6,6 +6,7 @@ from typing import Any
 import environ
 
 from config.settings.database import build_database_settings
+from config.settings.rates import read_rate
 from config.settings.storage import build_storage_settings
 
 env = environ.Env()
@@ -41,8 +42,8 @@ DATA_UPLOAD_MAX_MEMORY_SIZE: int = env.int("MAX_BODY_BYTES", default=16 * 1024**
 MAX_IMAGE_PIXELS = env.int("MAX_IMAGE_PIXELS", default=50_000_000)
 OWNER_RECORD_QUOTA = env.int("OWNER_RECORD_QUOTA", default=250_000)
 OWNER_PHOTO_QUOTA_BYTES = env.int("OWNER_PHOTO_QUOTA_BYTES", default=5 * 1024**3)
-OWNER_REQUEST_RATE = env.str("OWNER_REQUEST_RATE", default="1200/minute")
-NEW_OWNER_RATE = env.str("NEW_OWNER_RATE", default="20/hour")
+OWNER_REQUEST_RATE = read_rate(env, "OWNER_REQUEST_RATE", default="1200/minute")
+NEW_OWNER_RATE = read_rate(env, "NEW_OWNER_RATE", default="20/hour")
 
 # PostgreSQL
 

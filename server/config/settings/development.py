@@ -1,4 +1,5 @@
 from config.settings.base import *
+from config.settings.rates import read_rate
 
 if not REDIS_URL:
     from config.settings.in_memory import *
@@ -11,4 +12,4 @@ INSTALLED_APPS = [*INSTALLED_APPS, "devtools"]
 API_PORT = env.int("API_PORT", default=8000)
 
 # Every preview profile and browser test is a new owner at the same address.
-NEW_OWNER_RATE = env.str("NEW_OWNER_RATE", default="")
+NEW_OWNER_RATE = read_rate(env, "NEW_OWNER_RATE", default="")

@@ -1,8 +1,10 @@
+import environ
 import pytest
 from django.core.exceptions import ImproperlyConfigured
 from django.db import connection
 
 from config.settings.database import build_database_settings
+from config.settings.rates import read_rate
 from testing.processes import build_production_environment, run_python
 
 
@@ -38,6 +40,14 @@ def test_invalid_database_url_is_refused_without_quoting_it(database_url):
         build_database_settings(database_url, pool_size=1)
 
     assert "secret" not in str(error.value)
+
+
+@pytest.mark.parametrize("rate", ["1200", "many/minute", "20/week"])
+def test_invalid_rate_is_refused(monkeypatch, rate):
+    monkeypatch.setenv("NEW_OWNER_RATE", rate)
+
+    with pytest.raises(ImproperlyConfigured, match=r"^NEW_OWNER_RATE must"):
+        read_rate(environ.Env(), "NEW_OWNER_RATE", default="")
 
 
 @pytest.mark.django_db

@@ -78,3 +78,13 @@ def test_photo_that_is_processed_during_a_download_is_served(api_client, photo_i
     process_upload(stale_photo.pk)
 
     assert decode_image(read_photo_content(stale_photo, "thumbnail")).size == (400, 300)
+
+
+def test_photo_whose_row_was_restored_as_unprocessed_is_served(api_client, photo_id):
+    put_photo(api_client, photo_id, build_jpeg((800, 600)))
+    Photo.objects.update(status="uploaded")
+
+    response = get_photo(api_client, photo_id, size="thumbnail")
+
+    assert decode_image(response.content).size == (400, 300)
+    assert Photo.objects.get().status == "processed"

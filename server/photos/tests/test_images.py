@@ -4,6 +4,8 @@ from PIL import ExifTags, Image, ImageCms, ImageOps
 from photos.images import process_jpeg
 from testing.images import build_exif, build_jpeg, decode_image, encode_image
 
+ROTATED_EXIF = build_exif({ExifTags.Base.Orientation: 6}).tobytes()
+
 
 @pytest.mark.parametrize("option_name", ["comment", "xmp"])
 def test_text_metadata_is_removed(option_name):
@@ -37,6 +39,20 @@ def test_orientation_is_applied_despite_a_malformed_tag():
     assert decode_image(image.full).size == (60, 80)
 
 
+@pytest.mark.parametrize(
+    "malformed_exif",
+    [
+        pytest.param(ROTATED_EXIF.replace(b"\0\3\0\0\0\1", b"\0\3\0\0\0\0"), id="value count of 0"),
+        pytest.param(ROTATED_EXIF.replace(b"MM", b"XX"), id="unknown byte order"),
+        pytest.param(ROTATED_EXIF[:12], id="truncated header"),
+    ],
+)
+def test_unreadable_orientation_is_ignored(malformed_exif):
+    image = process_jpeg(build_jpeg((80, 60), exif=malformed_exif, dpi=(72, 72)))
+
+    assert decode_image(image.full).size == (80, 60)
+
+
 def test_color_profile_is_kept():
     icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
@@ -46,8 +62,17 @@ def test_color_profile_is_kept():
     assert decode_image(image.thumbnail).info["icc_profile"] == icc_profile
 
 
-def test_small_image_is_not_enlarged():
-    assert decode_image(process_jpeg(build_jpeg((40, 30))).thumbnail).size == (40, 30)
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [
+        ((1600, 1200), (400, 300)),
+        ((40, 30), (40, 30)),
+        ((1, 1600), (1, 400)),
+        ((1600, 1), (400, 1)),
+    ],
+)
+def test_thumbnail_is_scaled_down_to_400_pixels(size, expected_size):
+    assert decode_image(process_jpeg(build_jpeg(size)).thumbnail).size == expected_size
 
 
 @pytest.mark.parametrize("mode", ["L", "RGB", "CMYK"])
