@@ -9,8 +9,8 @@ async function importFabrics(app, path = getFixturePath('fabrics-semicolons.csv'
 test('imports a file in yards once its questions are answered', async ({ app }) => {
   await previewSpreadsheet(app, getFixturePath('fabrics-yards.csv'));
 
-  await app.getControl('radio', 'One metre, yard or piece').click();
-  await app.getControl('radio', 'Use the same numbers').click();
+  await app.getControl('radio', 'Unit price').click();
+  await app.getControl('radio', 'Use as they are').click();
   await app.getControl('radio', 'Month first').click();
   await app.pressButton('Import 4 fabrics');
   await app.restart();

@@ -13,6 +13,7 @@ const QUESTION_KEYS_BY_FLAG = {
   'length-unit': 'lengthUnit',
   'price-basis': 'priceBasis',
   'width-unit': 'widthUnit',
+  'year-position': 'yearPosition',
 };
 const QUESTION_FLAGS = Object.entries(QUESTION_KEYS_BY_FLAG);
 const FLAG_CHOICES = [

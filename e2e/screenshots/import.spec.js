@@ -11,10 +11,10 @@ test('import', async ({ app }) => {
   await captureScreenAtAllSizes(app, 'import-start');
 
   await app.chooseFiles('Choose a file', getFixturePath('fabrics-yards.csv'));
-  await app.getControl('radio', 'One metre, yard or piece').click();
+  await app.getControl('radio', 'Unit price').click();
   await captureScreenAtAllSizes(app, 'import-questions');
 
-  await app.getControl('radio', 'Use the same numbers').click();
+  await app.getControl('radio', 'Use as they are').click();
   await app.getControl('radio', 'Month first').click();
   await scrollToHeading(app, 'Preview');
   await captureScreenAtAllSizes(app, 'import-rows');

@@ -31,6 +31,13 @@ function findUnanimousValue(values) {
   return distinctValues.length === 1 ? distinctValues[0] : undefined;
 }
 
+function detectHeaderDateOrder({ header }) {
+  if (/\bdd?\Wmm?\Wyy/i.test(header)) {
+    return 'dayFirst';
+  }
+  return /\bmm?\Wdd?\Wyy/i.test(header) ? 'monthFirst' : undefined;
+}
+
 function findFirstCurrencySign(rows, priceColumns, currencyColumn) {
   return [
     currencyColumn?.sampleText.toUpperCase(),
@@ -52,7 +59,10 @@ export function detectConventions(rows, columnsByField, currency) {
     decimalSeparator: findUnanimousValue(
       listCells(NUMERIC_FIELD_NAMES).map(detectDecimalSeparator),
     ),
-    dateOrder: findUnanimousValue(listCells(['purchaseDate']).map(detectDateOrder)),
+    dateOrder: findUnanimousValue([
+      ...listColumns(['purchaseDate']).map(detectHeaderDateOrder),
+      ...listCells(['purchaseDate']).map(detectDateOrder),
+    ]),
     currency:
       currency ??
       findFirstCurrencySign(rows, listColumns(PRICE_FIELD_NAMES), columnsByField.currency),

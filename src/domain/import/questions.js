@@ -35,18 +35,24 @@ export const QUESTIONS = {
     ],
   },
   priceBasis: {
-    title: 'What are the prices for?',
+    title: 'Is a price for one metre, yard or piece, or for the whole amount?',
     options: [
-      { value: 'unit', label: 'One metre, yard or piece' },
-      { value: 'total', label: 'The whole amount' },
+      { value: 'unit', label: 'Unit price' },
+      { value: 'total', label: 'Total paid' },
     ],
   },
   foreignPrices: {
-    title:
-      'Some prices aren’t in your currency, and Pintuck doesn’t convert them. What should it do?',
+    title: 'Pintuck can’t convert another currency. Use those prices as they are?',
     options: [
-      { value: 'keep', label: 'Use the same numbers' },
-      { value: 'notes', label: 'Put them in the notes' },
+      { value: 'keep', label: 'Use as they are' },
+      { value: 'notes', label: 'Move to notes' },
+    ],
+  },
+  yearPosition: {
+    title: 'Where is the year in dates?',
+    options: [
+      { value: 'first', label: 'Year first' },
+      { value: 'last', label: 'Year last' },
     ],
   },
   dateOrder: {

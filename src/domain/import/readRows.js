@@ -1,6 +1,6 @@
 import { createCellParser } from './cells/createCellParser';
+import { getMappingError } from './columns/columnMapping';
 import { IMPORT_FIELDS } from './columns/importFields';
-import { getMappingError } from './columns/matchColumns';
 import { detectConventions } from './conventions';
 import { QUESTIONS } from './questions';
 import { createRowReader } from './rows/createRowReader';
@@ -50,7 +50,7 @@ function readRow(tableRow, kind, fileContext) {
  * Reads each row of `table` as a record of `kind`.
  *
  * @param {object} options
- * @param {import('./columns/matchColumns').ColumnMapping} options.mapping
+ * @param {import('./columns/columnMapping').ColumnMapping} options.mapping
  * @param {Record<string, string>} options.answers Question key → the value of the chosen option.
  * @param {string} [options.currency] The app's currency.
  * @returns {{ rows: ImportRow[], questions: import('./questions').Question[], notices: string[], mappingError: string | null }}

@@ -10,7 +10,7 @@ import { useCsvSharing } from './useCsvSharing';
 const DESCRIPTIONS_BY_TYPE = {
   fabric: 'stock and cost',
   notion: 'stock and cost',
-  project: 'materials, cost and profit',
+  project: 'cost and profit',
   pattern: 'sources and sizes',
 };
 

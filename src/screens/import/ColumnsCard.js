@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/display/Notice';
 import { SectionCard } from '../../components/layout/SectionCard';
 import { IMPORT_FIELDS } from '../../domain/import/columns/importFields';
-import { IGNORED_COLUMN } from '../../domain/import/columns/matchColumns';
+import { IGNORED_COLUMN } from '../../domain/import/columns/columnMapping';
 import { formatNameList } from '../../domain/text';
 import { ColumnRow } from './ColumnRow';
 

@@ -27,7 +27,7 @@ export function ImportIntro({ kind, isPicking, onChooseFile }) {
         <ListRow
           leading={<IconCircle name="file-delimited-outline" />}
           title="Save it as “CSV UTF-8”"
-          subtitle="In Numbers and Google Sheets, that’s just CSV."
+          subtitle="Numbers and Google Sheets call it CSV."
         />
         <ListRow
           leading={<IconCircle name="view-column-outline" />}

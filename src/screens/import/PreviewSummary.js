@@ -20,7 +20,7 @@ export function PreviewSummary({ plan, filters, selectedFilter, onSelectFilter }
       {plan.invalidRowCount > 0 && (
         <Notice
           tone="error"
-          message={`${formatCount(plan.invalidRowCount, 'row')} can’t be added. You can correct the file and import it again later without adding the others twice.`}
+          message={`${formatCount(plan.invalidRowCount, 'row')} can’t be added. Correct the file and import it again: nothing is added twice.`}
         />
       )}
       {plan.notices.map((message) => (

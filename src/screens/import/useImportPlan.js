@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { assignColumn } from '../../domain/import/columns/columnMapping';
 import { detectKind } from '../../domain/import/columns/detectKind';
-import { assignColumn, matchColumns } from '../../domain/import/columns/matchColumns';
+import { matchColumns } from '../../domain/import/columns/matchColumns';
 import { planImport } from '../../domain/import/planImport';
 import { readRows } from '../../domain/import/readRows';
 import { deriveRowIds } from '../../domain/import/rowIds';

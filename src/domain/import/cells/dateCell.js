@@ -1,53 +1,17 @@
-import { addDays, isExists, isValid, parse } from 'date-fns';
-
-import { toCalendarDate } from '../../calendarDate';
 import { PENDING_RESULT } from './cellResult';
+import { parseDateParts, parseMonthNameDate, parseSerialDate } from './dateFormats';
 
-const DATE_ERROR = { error: 'Not a full date' };
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME_SUFFIX = /(T|,? (at )?)\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d{4}|\d{2})$/;
+// May be an ISO date without its century.
+const SHORT_DASHED_DATE = /^\d{2}-\d{2}-\d{2}$/;
 const SERIAL_DATE = /^[2-5]\d{4}([.,]\d+)?$/;
-// Two-digit years come first, since `yyyy` would read `24` as the year 24.
-const MONTH_NAME_FORMATS = ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yy', 'MMMM d yyyy', 'yyyy MMMM d'];
-
-// Day 0 of the serial dates in Excel, Google Sheets and LibreOffice.
-const SERIAL_EPOCH = new Date(1899, 11, 30);
-// date-fns reads a two-digit year as one within 50 years of this date: 1950 to 2049.
-const REFERENCE_DATE = new Date(2000, 0, 1);
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2099;
 
 function removeWeekdayAndTime(text) {
   return text.replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
-}
-
-function toDateResult(date) {
-  const year = date?.getFullYear();
-  return year >= MIN_YEAR && year <= MAX_YEAR ? { value: toCalendarDate(date) } : DATE_ERROR;
-}
-
-function parseDateParts(yearText, monthText, dayText) {
-  const year =
-    yearText.length === 2 ? parse(yearText, 'yy', REFERENCE_DATE).getFullYear() : Number(yearText);
-  const dateParts = [year, Number(monthText) - 1, Number(dayText)];
-  return isExists(...dateParts) ? toDateResult(new Date(...dateParts)) : DATE_ERROR;
-}
-
-function parseMonthNameDate(text) {
-  const words = text
-    .replace(/(\d)(st|nd|rd|th)\b( of)?/i, '$1')
-    .replace(/\bsept\b/i, 'Sep')
-    .replace(/[\s,./'’-]+/g, ' ');
-  for (const format of MONTH_NAME_FORMATS) {
-    const date = parse(words, format, REFERENCE_DATE);
-    if (isValid(date)) {
-      return toDateResult(date);
-    }
-  }
-  return DATE_ERROR;
 }
 
 /** Returns `dayFirst` or `monthFirst` when a number above 12 proves the order of `text`. */
@@ -69,6 +33,15 @@ function parseYearLastDate([, first, second, year], { conventions, requestAnswer
   return { dayFirst, monthFirst }[dateOrder] ?? PENDING_RESULT;
 }
 
+function parseShortDashedDate(match, context) {
+  const yearFirst = parseDateParts(...match.slice(1));
+  const yearPosition = yearFirst.error ? 'last' : context.requestAnswer('yearPosition');
+  if (!yearPosition) {
+    return PENDING_RESULT;
+  }
+  return yearPosition === 'first' ? yearFirst : parseYearLastDate(match, context);
+}
+
 /** Parses a date to `YYYY-MM-DD`. A time and its zone are dropped, so the day stays as written. */
 export function parseDateCell(text, context) {
   const dateText = removeWeekdayAndTime(text);
@@ -78,9 +51,9 @@ export function parseDateCell(text, context) {
   }
   const yearLastMatch = YEAR_LAST_DATE.exec(dateText);
   if (yearLastMatch) {
-    return parseYearLastDate(yearLastMatch, context);
+    return SHORT_DASHED_DATE.test(dateText)
+      ? parseShortDashedDate(yearLastMatch, context)
+      : parseYearLastDate(yearLastMatch, context);
   }
-  return SERIAL_DATE.test(dateText)
-    ? toDateResult(addDays(SERIAL_EPOCH, Number.parseInt(dateText, 10)))
-    : parseMonthNameDate(dateText);
+  return SERIAL_DATE.test(dateText) ? parseSerialDate(dateText) : parseMonthNameDate(dateText);
 }

@@ -73,3 +73,19 @@ test.each([
     expectedDate,
   );
 });
+
+test('takes the order of day and month from the header', () => {
+  const { fields } = readCsvRow({ Metres: '2', 'Date (MM/DD/YYYY)': '01/02/2024' });
+
+  expect(fields.purchaseDate).toBe('2024-01-02');
+});
+
+test.each([
+  [undefined, null],
+  ['first', '2024-03-15'],
+  ['last', '2015-03-24'],
+])('reads 24-03-15 with the year position %s as %s', (yearPosition, expectedDate) => {
+  expect(readDateRow('24-03-15', { answers: { yearPosition } }).fields.purchaseDate).toBe(
+    expectedDate,
+  );
+});

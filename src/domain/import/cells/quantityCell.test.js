@@ -13,6 +13,7 @@ describe('fabric lengths', () => {
     [{ Length: '１５０ｃｍ' }, '1.5'],
     [{ Length: '2', Unit: 'Yds.' }, '1.8288'],
     [{ 'Length (yd)': '150cm' }, '1.5'],
+    [{ 'Yardage (m)': '2' }, '2'],
     [{ 'Metres left': '2' }, '2'],
   ])('reads %j as %s m', (cells, expectedMetres) => {
     expect(readCsvRow(cells)).toMatchObject({
@@ -47,6 +48,10 @@ describe('fabric lengths', () => {
       status: 'pending',
       questionKeys: ['lengthUnit'],
     });
+  });
+
+  test('asks for the unit when the header names two', () => {
+    expect(readCsvRow({ 'Length (m/yd)': '2' }).questionKeys).toEqual(['lengthUnit']);
   });
 
   test('applies the answered unit only to lengths without one', () => {

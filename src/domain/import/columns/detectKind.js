@@ -1,4 +1,5 @@
 import { splitMeasure } from '../cells/measure';
+import { isLengthUnit } from '../cells/unitNames';
 import { matchColumns } from './matchColumns';
 
 const AMOUNT_FIELD_NAMES = ['quantity', 'remaining', 'unit'];
@@ -26,5 +27,7 @@ export function detectKind({ columns, rows }) {
       rows.some(({ cells }) => splitMeasure(cells[cellIndex] ?? '').unit === 'pieces'),
   );
   const matchDifference = countMatches(columns, 'notion') - fabricMatchCount;
-  return matchDifference > 0 || (matchDifference === 0 && hasPieces) ? 'notion' : 'fabric';
+  const hasLengthHeader = amountColumns.some(({ unit }) => isLengthUnit(unit));
+  const isNotionList = hasPieces ? matchDifference >= 0 : matchDifference > 0 && !hasLengthHeader;
+  return isNotionList ? 'notion' : 'fabric';
 }

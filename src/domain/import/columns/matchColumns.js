@@ -1,13 +1,7 @@
 import { isLengthUnit } from '../cells/unitNames';
+import { IGNORED_COLUMN } from './columnMapping';
 import { IMPORT_FIELDS } from './importFields';
-
-/**
- * For each column of a table, a field name, `IGNORED_COLUMN`, or `null` to add it to the notes.
- *
- * @typedef {(string | null)[]} ColumnMapping
- */
-
-export const IGNORED_COLUMN = 'ignored';
+import { parseHeader } from './parseHeader';
 
 // Figures in Pintuck's own export that the app derives again.
 const DERIVED_BASE_NAMES = ['remaining value', 'project count'];
@@ -43,12 +37,9 @@ function isPlausibleField(fieldName, column, { kind, columns }) {
   return fieldName !== 'quantity' || !column.currencySign;
 }
 
-/** @returns {ColumnMapping} */
-export function matchColumns(columns, kind) {
-  const columnAliases = columns.map(listAliases);
-  const mapping = columns.map(({ baseName }) =>
-    DERIVED_BASE_NAMES.includes(baseName) ? IGNORED_COLUMN : null,
-  );
+/** Returns `initialMapping` with each unmatched field on the best of the unmatched columns. */
+function matchAliases(initialMapping, columnAliases, { kind, columns }) {
+  const mapping = [...initialMapping];
   for (const [fieldName, { aliases }] of Object.entries(IMPORT_FIELDS[kind])) {
     const findColumnIndex = (alias) =>
       columns.findIndex(
@@ -58,30 +49,23 @@ export function matchColumns(columns, kind) {
           isPlausibleField(fieldName, column, { kind, columns }),
       );
     const columnIndex = aliases.map(findColumnIndex).find((index) => index >= 0);
-    if (columnIndex !== undefined) {
+    if (columnIndex !== undefined && !mapping.includes(fieldName)) {
       mapping[columnIndex] = fieldName;
     }
   }
   return mapping;
 }
 
-/** Assigns `fieldName` to one column. The column that had it before goes to the notes. */
-export function assignColumn(mapping, columnIndex, fieldName) {
-  return mapping.map((currentName, index) => {
-    if (index === columnIndex) {
-      return fieldName;
-    }
-    return currentName === fieldName && fieldName !== IGNORED_COLUMN ? null : currentName;
-  });
-}
-
-/** Returns the message for a required field that `mapping` lacks, or `null`. */
-export function getMappingError(mapping, kind) {
-  const formatError = (fieldName) =>
-    `No column is matched to “${IMPORT_FIELDS[kind][fieldName].label}”.`;
-  if (!mapping.includes('name')) {
-    return formatError('name');
-  }
-  const hasAmount = mapping.includes('quantity') || mapping.includes('remaining');
-  return kind === 'pattern' || hasAmount ? null : formatError('quantity');
+/**
+ * Matches whole headers first, and then headers without their remark, as in "Yards (approx)".
+ *
+ * @returns {import('./columnMapping').ColumnMapping}
+ */
+export function matchColumns(columns, kind) {
+  const initialMapping = columns.map(({ baseName }) =>
+    DERIVED_BASE_NAMES.includes(baseName) ? IGNORED_COLUMN : null,
+  );
+  const exactMapping = matchAliases(initialMapping, columns.map(listAliases), { kind, columns });
+  const shortAliases = columns.map(({ header }) => listAliases(parseHeader(header.split('(')[0])));
+  return matchAliases(exactMapping, shortAliases, { kind, columns });
 }

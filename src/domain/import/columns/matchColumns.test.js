@@ -1,11 +1,12 @@
 import { readCsvTable } from '../../../../dev/testing/readCsv';
+import { assignColumn, getMappingError, IGNORED_COLUMN } from './columnMapping';
 import { detectKind } from './detectKind';
-import { assignColumn, getMappingError, IGNORED_COLUMN, matchColumns } from './matchColumns';
+import { matchColumns } from './matchColumns';
 import { parseHeader } from './parseHeader';
 
 function matchHeaders(headers, kind, sampleText = '') {
   return matchColumns(
-    headers.map((header) => ({ ...parseHeader(header), sampleText })),
+    headers.map((header) => ({ ...parseHeader(header), header, sampleText })),
     kind,
   );
 }
@@ -17,6 +18,8 @@ describe('matchColumns', () => {
     ['Length in metres', 'quantity'],
     ['Total yards', 'quantity'],
     ['purchasedM', 'quantity'],
+    ['Yards (approx)', 'quantity'],
+    ['Length (remaining)', 'remaining'],
     ['Yards left', 'remaining'],
     ['In stock', 'remaining'],
     ['$/yd', 'unitPrice'],
@@ -84,6 +87,7 @@ describe('getMappingError', () => {
 describe('detectKind', () => {
   test.each([
     ['Name,Yards,Width\nLinen,2,58', 'fabric'],
+    ['Name,Yards,Size\nLinen,2,Remnant', 'fabric'],
     ['Name,Quantity,Unit\nLinen,2,m', 'fabric'],
     ['Name,Quantity,Unit\nButtons,12,pcs', 'notion'],
     ['Notion,Size,Qty\nZip,20 cm,3', 'notion'],

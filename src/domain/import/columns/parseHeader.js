@@ -28,6 +28,12 @@ function splitWords(header) {
   return text.match(WORD) ?? [];
 }
 
+/** "Width (cm/in)" leaves the unit open, but "Yardage (m)" is in metres. */
+function chooseUnit(words, units) {
+  const statedUnits = new Set(units.filter((unit, index) => unit && words[index] !== 'yardage'));
+  return statedUnits.size > 1 ? undefined : ([...statedUnits][0] ?? units.find(Boolean));
+}
+
 /** @returns {ParsedHeader} */
 export function parseHeader(header) {
   const words = splitWords(header);
@@ -41,5 +47,5 @@ export function parseHeader(header) {
     .filter((word, index) => !units[index] && word.toUpperCase() !== currencySign)
     .join(' ')
     .replace(/ in$/, '');
-  return { baseName, unit: units.filter(Boolean).at(-1), currencySign };
+  return { baseName, unit: chooseUnit(words, units), currencySign };
 }

@@ -55,7 +55,10 @@ function detectByShape(samples) {
 export function detectLayout(text) {
   const samples = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rows: splitRows(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT).rows,
+    rows: splitRows(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_LENGTH).rows.slice(
+      0,
+      SAMPLE_ROW_COUNT,
+    ),
   }));
   if (samples.some(({ rows }) => rows.length === 0)) {
     return null;

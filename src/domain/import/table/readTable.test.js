@@ -32,6 +32,7 @@ describe('file layout', () => {
     ['units under the header', `Name,Length,Notes\n,m,\n${LINEN_ROW}\n${CREPE_ROW}`],
     ['empty rows', `${HEADER}\n\n${LINEN_ROW}\n,,\n  \n${CREPE_ROW}\n,,\n`],
     ['a repeated header', `${HEADER}\n${LINEN_ROW}\n${HEADER}\n${CREPE_ROW}`],
+    ['a totals row with a remark', `${CLEAN_CSV}Grand total,5.5,Counted in May`],
     ['a totals row', `${CLEAN_CSV}Total:,5.5 m,`],
     [
       'a space after each delimiter',

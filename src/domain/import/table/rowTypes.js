@@ -9,9 +9,15 @@ export function isNumericCell(cell) {
   return NUMERIC_CELL.test(cell);
 }
 
+/** One word such as "Total" may be a name, so it marks a totals row only among numbers. */
 export function isTotalRow(cells) {
+  const label = cells.find((cell) => TOTAL_LABEL.test(cell));
+  if (!label) {
+    return false;
+  }
+  const isUnmistakable = /[ :]/.test(label) && label === cells.find(Boolean);
   return (
-    cells.some((cell) => TOTAL_LABEL.test(cell)) &&
+    isUnmistakable ||
     cells.every((cell) => cell === '' || TOTAL_LABEL.test(cell) || isNumericCell(cell))
   );
 }
@@ -22,10 +28,11 @@ export function isRepeatedHeader(cells, headerCells) {
   );
 }
 
-/** True for a row that holds only units, such as `cm`, `(m)` or `€/m`. */
+/** True for a row that holds only units, such as `cm`, `(m)` or `€/m`, and no name. */
 export function isUnitRow(cells) {
   const headers = cells.map(parseHeader);
   return (
+    cells.includes('') &&
     headers.some(({ unit, currencySign }) => unit || currencySign) &&
     headers.every(({ baseName }) => baseName === '' || baseName === 'per')
   );

@@ -1,11 +1,17 @@
 import Papa from 'papaparse';
 
+import { MAX_NOTES_LENGTH } from '../../limits';
+
 const EMPTY_OR_RULED_CELL = /^[-=_*~`]*$/;
 const CELL_CONTENT = /[^\s,;|"]/;
 
 /** Papa Parse reads a cell as quoted only when the quote directly follows the delimiter. */
 function removeSpacesBeforeQuotes(text, delimiter) {
-  const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  // Without a bound on the escaped quotes in a cell, backtracking can overflow the stack.
+  const quotedCell = new RegExp(
+    `(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*){0,${MAX_NOTES_LENGTH}}")`,
+    'g',
+  );
   return text.replace(quotedCell, '$1$2');
 }
 
