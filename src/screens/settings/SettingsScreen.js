@@ -39,12 +39,12 @@ export function SettingsScreen({ navigation }) {
       <PreferencesGroup />
       <SettingsGroup title="Your data">
         <SettingsRow
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           title="Import a spreadsheet"
           onPress={() => navigation.navigate('Import')}
         />
         <SettingsRow
-          icon="file-export-outline"
+          icon="tray-arrow-up"
           title="Export spreadsheets"
           onPress={() => navigation.navigate('Export')}
         />
