@@ -1,10 +1,11 @@
 import { act } from '@testing-library/react-native';
 
+import { refreshDeviceState } from '../../src/store/device/deviceSlice';
 import { saveRecord } from '../../src/store/records/saveRecords';
 import { createFakeCloudAccount, createFakeCloudStore } from '../fakes/createFakeCloudStore';
 import { createFakeSyncServices } from '../fakes/createFakeSyncServices';
 import { renderApp } from './renderApp';
-import { OWNER_KEY, waitForPropagation } from './syncDevices';
+import { OWNER_KEY, START_TIME, waitForPropagation } from './syncDevices';
 
 /** Runs `action`, then waits for the sync that follows it. Returns the result of `action`. */
 export function actAndSync(action) {
@@ -16,7 +17,7 @@ export function actAndSync(action) {
 }
 
 /**
- * Renders Settings with sync started, and waits for the first run. Needs fake timers.
+ * Renders Settings with sync started, and waits for the first run.
  *
  * @param {object | null} [options.account] The iCloud account; `null` is signed out.
  * @param {import('../fakes/createFakeApi').Fault} [options.fault]
@@ -35,7 +36,11 @@ export async function renderSyncingApp({
   }
   const clock = { getTime: () => Date.now() };
   const app = await renderApp({ tab: 'Settings', services: { ...syncServices, clock } });
-  await actAndSync(app.syncController.start);
+  jest.setSystemTime(START_TIME);
+  await actAndSync(() => {
+    app.store.dispatch(refreshDeviceState());
+    app.syncController.start();
+  });
 
   const saveAndSync = (type, record) =>
     actAndSync(() => app.store.dispatch(saveRecord(type, record)));

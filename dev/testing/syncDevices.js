@@ -15,13 +15,14 @@ import { deriveTestKey } from '../fakes/testIdentity';
 import { buildFabric } from './recordBuilders';
 
 export const OWNER_KEY = deriveTestKey('owner');
+export const START_TIME = new Date('2026-06-15T12:00:00');
 
 // Covers an edit's debounce, its push, and the pulls that the push triggers on other devices.
 const PROPAGATION_MS = 1500;
 
 /** Runs each test of the file on Jest's fake timers, which the devices and the backend both read. */
 export function setUpFakeTimers() {
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2026-06-15T12:00:00') }));
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
   afterEach(() => {
     jest.clearAllTimers();
     jest.useRealTimers();

@@ -4,6 +4,8 @@ import { ApiError } from './ApiError';
 import { openEventSocket } from './openEventSocket';
 import { parseRetryAfter, parseServerTime } from './responseHeaders';
 
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
 /**
  * @template Body
  * @typedef {object} ApiResponse
@@ -42,9 +44,17 @@ export function createApiClient({ apiUrl }) {
   }
 
   return {
+    /**
+     * @param {Schemas['Record'][]} records
+     * @returns {Promise<ApiResponse<Schemas['PushResponse']>>}
+     */
     pushRecords: (token, records) =>
       sendRequest(token, { method: 'POST', url: '/sync/push', data: { records } }),
 
+    /**
+     * @param {string | null} cursor That of the previous page, or `null` for the first.
+     * @returns {Promise<ApiResponse<Schemas['PullResponse']>>}
+     */
     pullRecords: (token, cursor) =>
       sendRequest(token, { url: '/sync/pull', params: { since: cursor } }),
 
