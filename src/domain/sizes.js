@@ -58,17 +58,14 @@ export function formatSize(size) {
   return size.replace(/(^|[\s/–-])((?:\dx|x*)[sl]|m)(?=$|[\s/–-])/g, (text) => text.toUpperCase());
 }
 
-/** Summarizes non-empty `sizes` as `6–24` or `XS–XXL`, or as a count when they share no scale. */
+/** Summarizes non-empty `sizes` as `Sizes 6–24`, or as a count when they share no scale. */
 export function formatSizeRange(sizes) {
-  if (sizes.length === 1) {
-    return formatSize(sizes[0]);
-  }
   const hasOneScale =
     sizes.every((size) => Number.isFinite(Number(size))) ||
     sizes.every((size) => size === 'm' || LETTER_SIZE.test(size));
   if (!hasOneScale) {
     return formatCount(sizes.length, 'size');
   }
-  const sortedSizes = sortSizes(sizes);
-  return formatSize(`${sortedSizes[0]}–${sortedSizes.at(-1)}`);
+  const labels = sortSizes(sizes).map(formatSize);
+  return labels.length === 1 ? `Size ${labels[0]}` : `Sizes ${labels[0]}–${labels.at(-1)}`;
 }

@@ -41,9 +41,10 @@ test.each([
 });
 
 test.each([
-  [['one size'], 'one size'],
-  [['10', '6', '8'], '6–10'],
-  [['xl', 'm', 'xs'], 'XS–XL'],
+  [['m'], 'Size M'],
+  [['one size'], '1 size'],
+  [['10', '6', '8'], 'Sizes 6–10'],
+  [['xl', 'm', 'xs'], 'Sizes XS–XL'],
   [['10', 'm'], '2 sizes'],
   [['3-6 months', '6-9 months'], '2 sizes'],
 ])('summarizes %j as %j', (sizes, expectedText) => {

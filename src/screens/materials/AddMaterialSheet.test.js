@@ -7,8 +7,6 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { selectActiveRecords } from '../../store/records/recordSelectors';
 import { lightColors } from '../../theme/colors';
 
-jest.useFakeTimers();
-
 const project = buildProject();
 const FABRICS = [
   buildFabric({ name: 'Honey gingham', purchasedM: '0.4', pricePerM: '11.5' }),

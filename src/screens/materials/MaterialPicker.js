@@ -64,9 +64,9 @@ export function MaterialPicker({ kind, selectedId, isHidden, onKindChange, onSel
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1, gap: spacing.md },
+  picker: { flex: 1, gap: spacing.md, marginBottom: -spacing.md },
   // `display: 'none'` would remove the native list, and its scroll offset with it.
   hidden: { height: 0, marginBottom: -spacing.md, overflow: 'hidden' },
-  list: { marginHorizontal: -spacing.sm, marginVertical: -spacing.sm },
+  list: { marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
   emptyMessage: { padding: spacing.xl, textAlign: 'center' },
 });

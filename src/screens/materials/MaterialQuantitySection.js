@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/layout';
 import { MaterialQuantityField } from './MaterialQuantityField';
 import { OveruseWarning } from './OveruseWarning';
@@ -8,6 +9,7 @@ import { StockItemRow } from './StockItemRow';
 
 /** The lower part of AddMaterialSheet. `isItemShown` repeats the selection of the hidden picker. */
 export function MaterialQuantitySection({ stockItem, isItemShown }) {
+  const styles = useStyles();
   const scrollViewRef = useRef(null);
   // Keeps the field and its warning in view when the keyboard leaves little height.
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -35,8 +37,8 @@ export function MaterialQuantitySection({ stockItem, isItemShown }) {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { flexGrow: 0 },
+const useStyles = createThemedStyles((colors) => ({
+  section: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.outline },
   expandedSection: { flex: 1 },
-  content: { gap: spacing.md },
-});
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+}));

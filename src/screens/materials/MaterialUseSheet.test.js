@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '../../../dev/testing/interactions';
 import {
@@ -9,8 +9,6 @@ import {
 } from '../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { saveRecord } from '../../store/records/saveRecords';
-
-jest.useFakeTimers();
 
 const fabric = buildFabric({ name: 'Indigo denim', purchasedM: '3', pricePerM: '99' });
 const project = buildProject({ name: 'Market tote' });
@@ -107,7 +105,7 @@ test('asks before a link discards typed changes', async () => {
   const { services } = await openSheet();
   await fillField('Length to use', '2');
 
-  fireEvent.press(screen.getByLabelText('Open Indigo denim'));
+  await pressButton('Open Indigo denim');
 
   expect(services.alerts.currentAlert.title).toBe('Discard your changes?');
 });

@@ -11,8 +11,6 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { selectProjectSummaries } from '../../store/projects/projectSelectors';
 import { selectActiveRecords } from '../../store/records/recordSelectors';
 
-jest.useFakeTimers();
-
 // 1½ yards, which has more decimals than a length typed in metres may have.
 const fabric = buildFabric({ purchasedM: '1.3716', pricePerM: '10' });
 const skirt = buildProject({ name: 'Wrap skirt' });

@@ -41,7 +41,7 @@ test('a row shows the source, the project count and the size range', async () =>
   const row = within(screen.getByRole('button', { name: /Marlow dress/ }));
   expect(row.getByText('Spring issue')).toBeOnTheScreen();
   expect(row.getByText('1 project')).toBeOnTheScreen();
-  expect(row.getByText('10–12')).toBeOnTheScreen();
+  expect(row.getByText('Sizes 10–12')).toBeOnTheScreen();
 });
 
 test('a row opens its pattern', async () => {

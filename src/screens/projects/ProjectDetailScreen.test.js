@@ -18,8 +18,6 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { selectQueuedProjects } from '../../store/projects/queueSelectors';
 import { selectRecord } from '../../store/records/recordSelectors';
 
-jest.useFakeTimers();
-
 const projectId = 'project';
 const fabric = buildFabric({ name: 'Indigo denim' });
 const pattern = buildPattern({ name: 'Harbour tote', sizes: ['s', 'l'] });

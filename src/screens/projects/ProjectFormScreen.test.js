@@ -12,8 +12,6 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { updateProject } from '../../store/projects/projectThunks';
 import { selectRecord } from '../../store/records/recordSelectors';
 
-jest.useFakeTimers();
-
 const projectId = 'project';
 const dressPattern = buildPattern({ name: 'Marlow dress', sizes: ['12', '8'] });
 const capePattern = buildPattern({ name: 'Moor cape', sizes: ['s', 'm'] });

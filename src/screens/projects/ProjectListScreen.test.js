@@ -11,8 +11,6 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { updateProject } from '../../store/projects/projectThunks';
 import * as projectRowText from './list/projectRowText';
 
-jest.useFakeTimers();
-
 const pattern = buildPattern({ name: 'Moor cloak', sizes: ['m'] });
 const cape = buildProject({
   name: 'Winter cape',

@@ -15,12 +15,12 @@ export function EnvelopeBackCard({ photoId }) {
         aria-label="View the back of the envelope"
         onPress={() => navigation.navigate('PhotoViewer', { photoIds: [photoId], initialIndex: 0 })}
       >
-        <PhotoImage photoId={photoId} isFullSize contentFit="contain" style={styles.photo} />
+        <PhotoImage photoId={photoId} isFullSize style={styles.photo} />
       </Touchable>
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 220, borderRadius: radii.field },
+  photo: { height: 300, borderRadius: radii.field },
 });

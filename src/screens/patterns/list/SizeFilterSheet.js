@@ -37,7 +37,7 @@ export function SizeFilterSheet({ filter, onClose }) {
     <Sheet title="Filter by size" footer={footer} onClose={onClose}>
       <AppText color="textSecondary">
         {coveredSizes.length > 0
-          ? 'Show the patterns that come in any of these sizes.'
+          ? 'Choose one or more sizes.'
           : 'None of your patterns has sizes yet. Add them on a pattern’s card.'}
       </AppText>
       <ChipGroup>

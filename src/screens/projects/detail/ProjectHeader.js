@@ -11,6 +11,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/layout';
 import { PatternLink } from './PatternLink';
 
+const LONG_NAME_LENGTH = 40;
+
 function formatDates({ status, startDate, finishDate }, formatDate) {
   if (startDate && finishDate) {
     return `${formatDate(startDate)} – ${formatDate(finishDate)}`;
@@ -49,7 +51,10 @@ export function ProjectHeader({ summary }) {
         thumbnail
       )}
       <View style={styles.text}>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant={project.name.length > LONG_NAME_LENGTH ? 'groupTitle' : 'title'}
+          role="heading"
+        >
           {project.name}
         </AppText>
         <PatternLink summary={summary} />

@@ -8,8 +8,6 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { createProject } from '../../../store/projects/projectThunks';
 import { selectQueuedProjects } from '../../../store/projects/queueSelectors';
 
-jest.useFakeTimers();
-
 jest.mock('expo-haptics');
 
 const PROJECTS = ['Apron', 'Blouse', 'Cape'].map((name) =>
