@@ -5,6 +5,7 @@ import { photosUpserted } from '../../src/store/photos/photosSlice';
 import { saveRecords } from '../../src/store/records/saveRecords';
 import { buildLargeStash } from './buildLargeStash';
 import { buildSampleStash } from './buildSampleStash';
+import { listRecordEntries } from './listRecordEntries';
 import { listSamplePhotos } from './listSamplePhotos';
 import { storeSamplePhoto } from './photos/storeSamplePhoto';
 
@@ -21,9 +22,10 @@ export async function seedProfile({ profile, device }, services) {
   }
 
   const nowMs = services.clock.getTime();
-  const writes = Object.entries(buildStash(nowMs)).flatMap(([type, records]) =>
-    records.map((record) => ({ type, record, updatedAt: record.updatedAt })),
-  );
+  const writes = listRecordEntries(buildStash(nowMs)).map((entry) => ({
+    ...entry,
+    updatedAt: entry.record.updatedAt,
+  }));
   const photoIds = new Set(writes.flatMap(({ record }) => listPhotoIds(record)));
   const photos = await Promise.all(
     listSamplePhotos(nowMs)

@@ -1,6 +1,7 @@
 import { createStore } from '../../src/store/createStore';
 import { recordsPulled } from '../../src/store/records/recordActions';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { listRecordEntries } from '../sample/listRecordEntries';
 
 /**
  * Returns `{ store, services }`: the real store on fake services.
@@ -11,9 +12,6 @@ import { createFakeServices } from '../fakes/createFakeServices';
 export function createTestStore({ records = {}, services: overrides } = {}) {
   const services = createFakeServices(overrides);
   const store = createStore(services);
-  const entries = Object.entries(records).flatMap(([type, recordsOfType]) =>
-    recordsOfType.map((record) => ({ type, record })),
-  );
-  store.dispatch(recordsPulled({ entries, cursor: null }));
+  store.dispatch(recordsPulled({ entries: listRecordEntries(records), cursor: null }));
   return { store, services };
 }

@@ -1,5 +1,9 @@
 import { Big } from 'big.js';
 
+const MILLION = 1e6;
+// A double reproduces every decimal of up to 15 significant digits.
+const MAX_EXACT_MILLIONTHS = 1e15;
+
 const UNGROUPED_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 // Groups before the last may have two digits, as in the Indian 1,00,000.
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
@@ -31,8 +35,18 @@ export function countDecimalPlaces(value) {
   return value.split('.')[1]?.length ?? 0;
 }
 
+/** Adds whole millionths, which is exact and fast, unless a value or the total needs more digits. */
 export function sumDecimals(values) {
-  return values.reduce((total, value) => total.plus(value), Big(0)).toFixed();
+  let totalMillionths = 0;
+  for (const value of values) {
+    const number = Number(value);
+    const millionths = Math.round(number * MILLION);
+    totalMillionths += millionths;
+    if (millionths / MILLION !== number || Math.abs(totalMillionths) >= MAX_EXACT_MILLIONTHS) {
+      return values.reduce((total, addend) => total.plus(addend), Big(0)).toFixed();
+    }
+  }
+  return String(totalMillionths / MILLION);
 }
 
 export function subtractDecimals(minuend, subtrahend) {

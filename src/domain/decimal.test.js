@@ -1,3 +1,6 @@
+import Big from 'big.js';
+import * as fc from 'fast-check';
+
 import { parseDecimal, sumDecimals } from './decimal';
 
 test.each([
@@ -26,7 +29,23 @@ test.each([
   [['1.1', '2.2', '-3.3'], '0'],
   [['0.000001', '-0.000002'], '-0.000001'],
   [['999999999999999.99', '0.02'], '1000000000000000.01'],
+  [['0.0000001', '1'], '1.0000001'],
   [[], '0'],
 ])('sums %j to exactly %s', (values, expected) => {
   expect(sumDecimals(values)).toBe(expected);
+});
+
+test('sums like big.js at every magnitude', () => {
+  const decimal = fc
+    .tuple(fc.integer({ min: -1e14, max: 1e14 }), fc.integer({ min: -10, max: 0 }))
+    .map(([coefficient, exponent]) => Big(`${coefficient}e${exponent}`).toFixed());
+
+  fc.assert(
+    fc.property(fc.array(decimal, { maxLength: 4 }), (values) => {
+      const expected = values.reduce((total, value) => total.plus(value), Big(0));
+
+      expect(sumDecimals(values)).toBe(expected.toFixed());
+    }),
+    { seed: 1, numRuns: 5000 },
+  );
 });

@@ -1,15 +1,9 @@
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '../search';
 
-// Summaries are immutable, so their normalized text is computed once and not on each keystroke.
-const searchTextBySummary = new WeakMap();
-
-function getSearchText(summary) {
-  if (!searchTextBySummary.has(summary)) {
-    const text = [summary.project.name, summary.patternName].join(' ');
-    searchTextBySummary.set(summary, normalizeSearchText(text));
-  }
-  return searchTextBySummary.get(summary);
-}
+const getSearchText = memoizeByIdentity(({ project, patternName }) =>
+  normalizeSearchText([project.name, patternName].join(' ')),
+);
 
 /** `statusFilter` is a project status or `all`. */
 export function filterProjectsByStatus(summaries, statusFilter) {

@@ -1,20 +1,13 @@
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '../search';
 
-// Records are immutable, so their normalized text is computed once and not on each keystroke.
-const searchKeysByRecord = new WeakMap();
-
-function getSearchKeys(record) {
-  let keys = searchKeysByRecord.get(record);
-  if (!keys) {
-    const fibres = (record.composition ?? []).map(({ fibre }) => fibre);
-    keys = {
-      text: normalizeSearchText([record.name, record.storagePlace, ...fibres].join(' ')),
-      articleNo: normalizeSearchText(record.articleNo ?? ''),
-    };
-    searchKeysByRecord.set(record, keys);
-  }
-  return keys;
-}
+const getSearchKeys = memoizeByIdentity((record) => {
+  const fibres = (record.composition ?? []).map(({ fibre }) => fibre);
+  return {
+    text: normalizeSearchText([record.name, record.storagePlace, ...fibres].join(' ')),
+    articleNo: normalizeSearchText(record.articleNo ?? ''),
+  };
+});
 
 /**
  * Returns the `stockItems` whose article number starts with `query`, or whose name, storage place

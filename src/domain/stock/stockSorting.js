@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { compareStrings } from '../ordering';
 import { normalizeSearchText } from '../search';
 
@@ -15,8 +16,8 @@ function getNameKey(name) {
 
 // Each key sorts ascending.
 const SORT_KEY_GETTERS = {
-  newest: ({ record }) => -Date.parse(record.createdAt),
-  name: ({ name }) => getNameKey(name),
+  newest: memoizeByIdentity(({ record }) => -Date.parse(record.createdAt)),
+  name: memoizeByIdentity(({ name }) => getNameKey(name)),
   remaining: ({ remaining }) => -Number(remaining),
   price: ({ unitPrice }) => Number(unitPrice),
 };

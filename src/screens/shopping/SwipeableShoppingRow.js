@@ -32,6 +32,13 @@ export const SwipeableShoppingRow = memo(function SwipeableShoppingRow({
     transform: [{ translateX: Math.max(0, swipeDistance.get() - MIN_TOUCH_TARGET) }],
   }));
 
+  function handlePress() {
+    // The row follows the finger, so the release that ends a swipe lands on it.
+    if (!isOpen) {
+      onEdit(shoppingItem);
+    }
+  }
+
   function runAction(actionName) {
     close();
     if (actionName === 'moveToStock') {
@@ -56,11 +63,11 @@ export const SwipeableShoppingRow = memo(function SwipeableShoppingRow({
       )}
       childrenContainerStyle={styles.foreground}
     >
-      <Animated.View style={[styles.content, isOpen && styles.swipedContent, contentStyle]}>
+      <Animated.View style={[styles.content, contentStyle]}>
         <ShoppingItemRow
           shoppingItem={shoppingItem}
           onToggle={() => dispatch(toggleBought(shoppingItem))}
-          onPress={() => onEdit(shoppingItem)}
+          onPress={handlePress}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
         />
@@ -72,5 +79,4 @@ export const SwipeableShoppingRow = memo(function SwipeableShoppingRow({
 const useStyles = createThemedStyles((colors) => ({
   foreground: { overflow: 'hidden', backgroundColor: colors.surface },
   content: { paddingVertical: 6, paddingLeft: spacing.sm, paddingRight: spacing.lg },
-  swipedContent: { pointerEvents: 'none' },
 }));

@@ -1,13 +1,15 @@
+/** Compares arrays by element, and other values by identity. */
 function isSameDependency(previous, next) {
-  if (previous === next) {
-    return true;
+  if (!Array.isArray(previous) || !Array.isArray(next) || previous.length !== next.length) {
+    return previous === next;
   }
-  return (
-    Array.isArray(previous) &&
-    Array.isArray(next) &&
-    previous.length === next.length &&
-    previous.every((element, index) => element === next[index])
-  );
+  // This runs for every record after each edit, so it avoids a callback per element.
+  for (let index = 0; index < previous.length; index += 1) {
+    if (previous[index] !== next[index] && !isSameDependency(previous[index], next[index])) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /**
@@ -18,7 +20,7 @@ export function memoizeByRecord(compute) {
   const cache = new WeakMap();
   return (record, ...dependencies) => {
     const entry = cache.get(record);
-    if (entry?.dependencies.every((value, index) => isSameDependency(value, dependencies[index]))) {
+    if (entry && isSameDependency(entry.dependencies, dependencies)) {
       return entry.result;
     }
     const result = compute(record, ...dependencies);

@@ -60,7 +60,7 @@ const createStockItem = memoizeByRecord(
       currencyDecimals,
     );
     const shopIds = [record, ...(restocks ?? [])].map(({ shopId }) => shopId);
-    return { ...level, id: record.id, kind, name: record.name, record, worth, shopIds };
+    return { id: record.id, kind, name: record.name, record, worth, shopIds, ...level };
   },
 );
 
