@@ -1,6 +1,7 @@
 from django.db import models
 
 from identity.models import Owner
+from sync.fields import DocumentField
 
 
 class Record(models.Model):
@@ -15,7 +16,7 @@ class Record(models.Model):
     changed_at = models.BigIntegerField()
     # The JSON text that a pull returns. No query reads inside it, and jsonb would reorder keys,
     # expand exponents and cost a conversion in each direction.
-    document = models.TextField()
+    document = DocumentField()
 
     class Meta:
         constraints = [

@@ -1,5 +1,6 @@
 """Runs two servers and a Celery worker with production settings, on the Redis of REDIS_URL."""
 
+import asyncio
 import json
 import os
 import time
@@ -7,6 +8,8 @@ from uuid import uuid4
 
 import pytest
 from redis import Redis
+from websockets.asyncio.client import connect as connect_async
+from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
 from sync.events import get_group_name
@@ -20,8 +23,10 @@ from testing.records import build_record, generate_id
 
 REDIS_URL = os.environ.get("REDIS_URL")
 KEY_PREFIX = f"test-pintuck-{uuid4().hex}"
-# Longer than the channel layer's blocking read and redis-py's default timeout, both 5 s.
+# Longer than REDIS_TIMEOUTS and redis-py's default timeout of 5 s.
 IDLE_SECONDS = 7
+# More than the 100 connections of redis-py's pool.
+BURST_SOCKET_COUNT = 200
 
 pytestmark = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set.")
 
@@ -60,8 +65,12 @@ def second_server(environment):
 def second_server_socket(second_server, redis_client, owner_key):
     with connect(f"ws://127.0.0.1:{second_server.port}/sync/events", proxy=None) as websocket:
         websocket.send(json.dumps({"token": owner_key.sign_token()}))
-        wait_until(lambda: redis_client.keys(f"{KEY_PREFIX}*{get_group_name(owner_key.owner_id)}"))
+        wait_until(lambda: is_subscribed(redis_client, owner_key))
         yield websocket
+
+
+def is_subscribed(redis_client, owner_key):
+    return bool(redis_client.pubsub_channels(f"{KEY_PREFIX}*{get_group_name(owner_key.owner_id)}"))
 
 
 def receive_event(websocket):
@@ -82,6 +91,20 @@ def test_idle_socket_still_receives_events(first_server, second_server_socket, o
     push_records(first_server.create_client(owner_key), [build_record()])
 
     assert receive_event(second_server_socket) == {"type": "changed"}
+
+
+async def test_sockets_that_authenticate_at_once_stay_open(second_server, redis_client):
+    url = f"ws://127.0.0.1:{second_server.port}/sync/events"
+    owner_keys = [OwnerKey() for _ in range(BURST_SOCKET_COUNT)]
+    messages = [json.dumps({"token": key.sign_token()}) for key in owner_keys]
+    sockets = [await connect_async(url, proxy=None) for _ in owner_keys]
+
+    for socket, message in zip(sockets, messages, strict=True):
+        await socket.send(message)
+    wait_until(lambda: all(is_subscribed(redis_client, key) for key in owner_keys))
+    await asyncio.gather(*(socket.close() for socket in sockets))
+
+    assert {socket.close_code for socket in sockets} == {CloseCode.NORMAL_CLOSURE}
 
 
 def test_another_owners_push_reaches_no_socket(first_server, second_server_socket):

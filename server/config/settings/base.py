@@ -65,17 +65,19 @@ CACHES: dict[str, Any] = {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": REDIS_TIMEOUTS,
+        # The default pool raises when it is full, which would skip the rate limits under load.
+        "OPTIONS": {**REDIS_TIMEOUTS, "pool_class": "redis.BlockingConnectionPool", "timeout": 1},
     }
 }
 
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # RedisChannelLayer takes a connection per subscription in progress, and so exhausts
+        # redis-py's pool when every device reconnects at once. This layer shares one.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
             "prefix": f"{REDIS_KEY_PREFIX}:events",
-            # socket_timeout must exceed the layer's 5 s blocking read, or idle WebSockets close.
-            "hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS, "socket_timeout": 30}],
+            "hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}],
         },
     }
 }

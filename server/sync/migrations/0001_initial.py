@@ -1,6 +1,8 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
+import sync.fields
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -53,7 +55,7 @@ class Migration(migrations.Migration):
                 ("record_id", models.UUIDField()),
                 ("updated_at", models.DateTimeField()),
                 ("changed_at", models.BigIntegerField()),
-                ("document", models.TextField()),
+                ("document", sync.fields.DocumentField()),
                 (
                     "owner",
                     models.ForeignKey(
