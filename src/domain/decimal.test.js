@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import * as fc from 'fast-check';
 
 import { parseDecimal, sumDecimals } from './decimal';
