@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { toCalendarDate } from '../../src/domain/calendarDate';
 import { deriveDirectoryEntryId } from '../../src/domain/directories';

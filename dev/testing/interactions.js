@@ -41,7 +41,7 @@ export async function selectMenuItem(menuLabel, itemLabel) {
 }
 
 /** Turns the wheel of the open PickerSheet to `optionLabel` and confirms it. */
-export async function confirmPickerOption(optionLabel) {
+async function confirmPickerOption(optionLabel) {
   const picker = screen.UNSAFE_getByType(Picker);
   const option = picker.props.children.find((item) => item.props.label === optionLabel);
   await fireEventAsync(picker, 'valueChange', option.props.value);

@@ -17,7 +17,7 @@ export function actAndSync(action) {
 }
 
 /**
- * Renders Settings with sync started, and waits for the first run.
+ * Renders `tab` with sync started, and waits for the first run.
  *
  * @param {object | null} [options.account] The iCloud account; `null` is signed out.
  * @param {import('../fakes/createFakeApi').Fault} [options.fault]
@@ -26,6 +26,7 @@ export async function renderSyncingApp({
   account = createFakeCloudAccount([OWNER_KEY]),
   backend,
   fault,
+  tab = 'Settings',
 } = {}) {
   const syncServices = createFakeSyncServices({
     backend,
@@ -35,7 +36,7 @@ export async function renderSyncingApp({
     syncServices.api.addFault(fault);
   }
   const clock = { getTime: () => Date.now() };
-  const app = await renderApp({ tab: 'Settings', services: { ...syncServices, clock } });
+  const app = await renderApp({ tab, services: { ...syncServices, clock } });
   jest.setSystemTime(START_TIME);
   await actAndSync(() => {
     app.store.dispatch(refreshDeviceState());

@@ -28,7 +28,7 @@ const UNIT_RULES = {
   },
 };
 
-export function convertYardsToMetres(yards) {
+function convertYardsToMetres(yards) {
   return Big(yards).times(METRES_PER_YARD).round(STORED_LENGTH_DECIMALS).toFixed();
 }
 

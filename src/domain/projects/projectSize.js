@@ -1,7 +1,7 @@
 import { formatSize, sortSizes } from '../sizes';
 
 /** `pattern` is `undefined` for a project without one, whose size is then plain text. */
-export function isSizeMissingFromPattern(size, pattern) {
+function isSizeMissingFromPattern(size, pattern) {
   return Boolean(size && pattern) && !(pattern.sizes ?? []).includes(size);
 }
 

@@ -14,10 +14,12 @@ import {
   buildStockAdjustment,
 } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { actAndSync, renderSyncingApp } from '../../../../dev/testing/renderSyncingApp';
 import { saveRecord } from '../../../store/records/saveRecords';
 import { selectStockLayout } from '../../../store/stock/stockListSelectors';
 import { lightColors } from '../../../theme/colors';
 import * as stockMeterModule from '../StockMeter';
+import * as listHeaderModule from './StockListHeader';
 
 const linen = buildFabric({
   name: 'Linen',
@@ -113,6 +115,18 @@ test('re-renders one row when one item is edited', async () => {
   await act(async () => store.dispatch(saveRecord('fabric', { id: linen.id, name: 'Renamed' })));
 
   expect(meterSpy.mock.calls.map(([{ stockItem }]) => stockItem.name)).toEqual(['Renamed']);
+});
+
+test('does not re-render for a sync that changes nothing', async () => {
+  const headerSpy = jest.spyOn(listHeaderModule, 'StockListHeader');
+  const { saveAndSync, syncController } = await renderSyncingApp({ tab: 'Fabrics' });
+  await saveAndSync('fabric', linen);
+  const renderCount = headerSpy.mock.calls.length;
+
+  await actAndSync(syncController.syncNow);
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(headerSpy).toHaveBeenCalledTimes(renderCount);
 });
 
 describe('filter sheet', () => {
