@@ -14,17 +14,23 @@ function redactError(error) {
   return redactedError;
 }
 
-/** Starts Crashlytics, which then receives stack traces only, of uncaught errors too. */
+/** Starts Crashlytics. It receives stack traces only, of uncaught errors and rejections too. */
 export function createCrashReporter() {
   // This call installs Crashlytics' global handler, which sends `error.message`.
   const crashlytics = getCrashlytics();
   const crashlyticsHandler = ErrorUtils.getGlobalHandler();
 
+  const recordRedactedError = (error) => recordError(crashlytics, redactError(error));
   // Collection is off in a debug build, whose error overlay needs the message.
   if (crashlytics.isCrashlyticsCollectionEnabled) {
     ErrorUtils.setGlobalHandler((error, isFatal) =>
       crashlyticsHandler(redactError(error), isFatal),
     );
+    // Crashlytics tracks rejections only of the `promise` polyfill, which Hermes does not use.
+    globalThis.HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (rejectionId, error) => recordRedactedError(error),
+    });
   }
-  return { recordError: (error) => recordError(crashlytics, redactError(error)) };
+  return { recordError: recordRedactedError };
 }

@@ -27,12 +27,18 @@ function setUpCrashReporter({ isCrashlyticsCollectionEnabled = true } = {}) {
       globalHandler = handler;
     },
   };
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   const crashlyticsHandler = jest.fn();
   getCrashlytics.mockImplementation(() => {
     ErrorUtils.setGlobalHandler(crashlyticsHandler);
     return { isCrashlyticsCollectionEnabled };
   });
   return { crashReporter: createCrashReporter(), crashlyticsHandler };
+}
+
+function reportUnhandledRejection(error) {
+  const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(0, error);
 }
 
 function serializeError(error) {
@@ -51,6 +57,14 @@ test('records the name and stack frames of an error', () => {
   });
 });
 
+test('records the stack frames of an unhandled promise rejection', () => {
+  setUpCrashReporter();
+
+  reportUnhandledRejection(createHermesError('Invalid name'));
+
+  expect(recordError.mock.lastCall[1].stack).toBe(`TypeError\n${HERMES_FRAMES}`);
+});
+
 describe.each([
   ['a message', createHermesError('Invalid name "Wedding silk"')],
   ['a message that resembles a frame', createHermesError('Notes:\n  at Wedding silk 1:10:30')],
@@ -61,6 +75,14 @@ describe.each([
     const { crashReporter } = setUpCrashReporter();
 
     crashReporter.recordError(error);
+
+    expect(serializeError(recordError.mock.lastCall[1])).not.toContain('Wedding');
+  });
+
+  test('is removed from an unhandled promise rejection', () => {
+    setUpCrashReporter();
+
+    reportUnhandledRejection(error);
 
     expect(serializeError(recordError.mock.lastCall[1])).not.toContain('Wedding');
   });
