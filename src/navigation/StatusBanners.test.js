@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeCloudAccount } from '../../dev/fakes/createFakeCloudStore';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -61,4 +62,14 @@ test('says that changes are not saved after a storage error', async () => {
   await act(async () => store.dispatch(deviceStateChanged({ hasStorageError: true })));
 
   expect(screen.getByRole('alert', { name: /^Changes not saved yet/ })).toBeOnTheScreen();
+});
+
+test('announces a storage error to VoiceOver', async () => {
+  const { store } = await renderApp();
+
+  await act(async () => store.dispatch(deviceStateChanged({ hasStorageError: true })));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^Changes not saved yet/),
+  );
 });

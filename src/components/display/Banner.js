@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { tones } from '../../theme/colors';
@@ -10,6 +11,13 @@ import { Icon } from '../icons/Icon';
 export function Banner({ icon, message, tone }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+
+  useEffect(() => {
+    if (tone === 'error') {
+      // iOS has no live regions.
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
 
   return (
     <View accessible role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>

@@ -53,3 +53,15 @@ test('disables the swipe down and Cancel while a sheet is open', async () => {
   expect(getNativeModal()).toHaveProp('gestureEnabled', false);
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
 });
+
+test('labels a switch with the prop that the native component reads', async () => {
+  await renderForm();
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Already in my stash');
+});
+
+test('tells VoiceOver that a field is required', async () => {
+  await renderForm();
+
+  expect(screen.getByLabelText('Name')).toHaveProp('accessibilityHint', 'Required');
+});

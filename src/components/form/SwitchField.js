@@ -10,7 +10,8 @@ export function SwitchField({ name, label, hint }) {
     <ListRow
       title={label}
       subtitle={hint}
-      trailing={<Switch aria-label={label} value={value} onValueChange={onChange} />}
+      // On iOS, Switch ignores `aria-label`.
+      trailing={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
     />
   );
 }

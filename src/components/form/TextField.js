@@ -25,6 +25,7 @@ export function TextField({
     >
       <Input
         aria-label={label}
+        accessibilityHint={isRequired ? 'Required' : undefined}
         value={formatValue(value)}
         onChangeText={onChange}
         hasError={Boolean(error)}
