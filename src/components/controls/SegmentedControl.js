@@ -27,6 +27,9 @@ export function SegmentedControl({ label, options, value, onChange }) {
                 variant="secondaryStrong"
                 color={isSelected ? 'onPrimary' : 'text'}
                 maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+                // iOS would otherwise break a word that is wider than its segment.
+                numberOfLines={option.label.split(' ').length}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {option.label}

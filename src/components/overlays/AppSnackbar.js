@@ -5,7 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { saveRecords } from '../../store/records/saveRecords';
 import { selectSnackbar, snackbarDismissed } from '../../store/snackbar/snackbarSlice';
-import { radii } from '../../theme/layout';
+import { MIN_TOUCH_TARGET, radii } from '../../theme/layout';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 
 const MESSAGE_DURATION_MS = 3500;
 const UNDO_DURATION_MS = 8000;
@@ -26,14 +27,19 @@ export function AppSnackbar() {
   if (!message) {
     return null;
   }
+  const undoAction = {
+    label: 'Undo',
+    onPress: () => dispatch(saveRecords(undoWrites)),
+    maxFontSizeMultiplier: MAX_FONT_SCALES.title,
+    contentStyle: styles.action,
+  };
   return (
     <Snackbar
       key={sequenceNumber}
       visible
       duration={undoWrites ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
-      action={
-        undoWrites ? { label: 'Undo', onPress: () => dispatch(saveRecords(undoWrites)) } : undefined
-      }
+      action={undoWrites ? undoAction : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.text}
       onDismiss={() => dispatch(snackbarDismissed())}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
@@ -46,4 +52,5 @@ export function AppSnackbar() {
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { borderRadius: radii.field },
+  action: { minHeight: MIN_TOUCH_TARGET },
 });
