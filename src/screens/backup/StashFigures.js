@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Figure } from '../../components/display/Figure';
@@ -10,21 +11,27 @@ function useRecordCount(type) {
 }
 
 export function StashFigures() {
-  const fabricCount = useRecordCount('fabric');
-  const notionCount = useRecordCount('notion');
-  const projectCount = useRecordCount('project');
-  const patternCount = useRecordCount('pattern');
-  const shoppingItemCount = useRecordCount('shoppingItem');
-  const photoCount = useSelector(selectActivePhotoCount);
+  const countsByLabel = {
+    Fabrics: useRecordCount('fabric'),
+    Notions: useRecordCount('notion'),
+    Projects: useRecordCount('project'),
+    Patterns: useRecordCount('pattern'),
+    Shopping: useRecordCount('shoppingItem'),
+    Photos: useSelector(selectActivePhotoCount),
+  };
 
   return (
     <FigureRow>
-      <Figure label="Fabrics" value={fabricCount} />
-      <Figure label="Notions" value={notionCount} />
-      <Figure label="Projects" value={projectCount} />
-      <Figure label="Patterns" value={patternCount} />
-      <Figure label="Shopping" value={shoppingItemCount} />
-      <Figure label="Photos" value={photoCount} />
+      {Object.entries(countsByLabel).map(([label, count]) => (
+        <View key={label} style={styles.column}>
+          <Figure label={label} value={count} />
+        </View>
+      ))}
     </FigureRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equal widths align the two rows.
+  column: { minWidth: '30%' },
+});
