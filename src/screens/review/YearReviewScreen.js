@@ -22,7 +22,7 @@ export function YearReviewScreen() {
   const review = useSelector((state) => selectYearReview(state, year));
 
   return (
-    <ScrollScreen title="Year in review">
+    <ScrollScreen title="Review">
       <YearPicker year={year} years={years} onSelect={setYear} />
       <ScreenTitle title="Year in review" />
       <YearTotals review={review} />

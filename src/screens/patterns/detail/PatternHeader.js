@@ -7,6 +7,7 @@ import { RECORD_ICONS } from '../../../components/icons/recordIcons';
 import { PhotoImage } from '../../../components/photos/PhotoImage';
 import { listPhotoIds } from '../../../domain/photos';
 import { radii, spacing } from '../../../theme/layout';
+import { NameHeading } from '../../projects/detail/NameHeading';
 
 export function PatternHeader({ pattern }) {
   const navigation = useNavigation();
@@ -30,9 +31,7 @@ export function PatternHeader({ pattern }) {
         />
       </Touchable>
       <View style={styles.text}>
-        <AppText variant="title" role="heading">
-          {pattern.name}
-        </AppText>
+        <NameHeading name={pattern.name} />
         {Boolean(pattern.source) && (
           <AppText color="textSecondary" selectable>
             {pattern.source}

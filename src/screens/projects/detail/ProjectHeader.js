@@ -9,9 +9,8 @@ import { formatQueuePosition } from '../../../domain/projects/queue';
 import { joinDetails } from '../../../domain/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/layout';
+import { NameHeading } from './NameHeading';
 import { PatternLink } from './PatternLink';
-
-const LONG_NAME_LENGTH = 40;
 
 function formatDates({ status, startDate, finishDate }, formatDate) {
   if (startDate && finishDate) {
@@ -51,12 +50,7 @@ export function ProjectHeader({ summary }) {
         thumbnail
       )}
       <View style={styles.text}>
-        <AppText
-          variant={project.name.length > LONG_NAME_LENGTH ? 'groupTitle' : 'title'}
-          role="heading"
-        >
-          {project.name}
-        </AppText>
+        <NameHeading name={project.name} />
         <PatternLink summary={summary} />
         {Boolean(scheduleText) && (
           <AppText variant="secondary" style={styles.schedule}>

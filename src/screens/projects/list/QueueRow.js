@@ -43,10 +43,10 @@ export const QueueRow = memo(function QueueRow({ summary, index, isLast, onMove 
         </AppText>
         <Thumbnail photoId={summary.photoId} size={48} placeholderIcon={RECORD_ICONS.project} />
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={1}>
+          <AppText variant="rowTitle" numberOfLines={2}>
             {summary.project.name}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {formatPatternAndSize(summary)}
           </AppText>
         </View>

@@ -31,7 +31,7 @@ export function StockSearchBar({ kind, query, onCreate }) {
     <View style={styles.bar}>
       <SearchInput
         label={`Search ${kind}s`}
-        placeholder="Name or article number"
+        placeholder="Name or article no."
         value={query.searchText}
         onChangeText={(searchText) => query.updateQuery({ searchText })}
         action={<ScanButton onScan={searchByBarcode} />}
