@@ -125,6 +125,17 @@ test('"Save and add another" keeps the date but not the name', async () => {
   expect(screen.getByRole('button', { name: 'Purchase date: 1 Jan 2026' })).toBeOnTheScreen();
 });
 
+test('"Add a notion instead" carries the date over to the notion form', async () => {
+  await renderFilledForm();
+  await selectDate('Purchase date', '2026-01-01');
+  await pressButton('Save and add another');
+
+  await pressButton('Add a notion instead');
+
+  expect(await screen.findByRole('button', { name: 'Save notion' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Purchase date: 1 Jan 2026' })).toBeOnTheScreen();
+});
+
 test('turns into a restock of the item that has the same article number', async () => {
   await renderFilledForm({
     fabric: [buildFabric({ name: 'Linen', articleNo: 'LN-2041', purchasedM: '1' })],

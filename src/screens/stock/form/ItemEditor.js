@@ -8,6 +8,7 @@ import { useInitialSelector } from '../../../hooks/useInitialSelector';
 import { useToday } from '../../../hooks/useToday';
 import { selectRecord } from '../../../store/records/recordSelectors';
 import { saveChangedFields } from '../../../store/records/saveChanges';
+import { snackbarShown } from '../../../store/snackbar/snackbarSlice';
 import { selectLinkedStockItem } from '../../../store/stock/reorderSelectors';
 import { saveNewPurchase } from '../../../store/stock/stockThunks';
 import { ItemForm } from './ItemForm';
@@ -16,10 +17,11 @@ import { useProjectOffer } from './useProjectOffer';
 
 /**
  * Decides what the form of a fabric or notion starts with and what saving it does. The route has
- * `itemId` to edit an item, and otherwise may have `initialFields` or `shoppingItemId`.
+ * `itemId` to edit an item, and otherwise may have `initialFields`, `shoppingItemId` or the
+ * `previousItem` of the same haul.
  */
 export function ItemEditor({ kind, createValues, parseValues, KindSections }) {
-  const { itemId, initialFields, shoppingItemId } = useRoute().params ?? {};
+  const { itemId, initialFields, shoppingItemId, previousItem } = useRoute().params ?? {};
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const today = useToday();
@@ -29,7 +31,7 @@ export function ItemEditor({ kind, createValues, parseValues, KindSections }) {
   );
   const linkedItem = useInitialSelector((state) => selectLinkedStockItem(state, shoppingItem));
   const offerToProject = useProjectOffer(shoppingItem);
-  const [lastSavedItem, setLastSavedItem] = useState(null);
+  const [lastSavedItem, setLastSavedItem] = useState(previousItem);
   const [restockDraft, setRestockDraft] = useState(null);
 
   function getDraft() {
@@ -39,13 +41,21 @@ export function ItemEditor({ kind, createValues, parseValues, KindSections }) {
     return shoppingItem ? createShoppingItemDraft(shoppingItem) : initialFields;
   }
 
+  function saveNewItem(fields) {
+    const savedItem = dispatch(saveNewPurchase(kind, fields, shoppingItem));
+    const { unit, quantity } = getStockFields(savedItem);
+    // These forms close onto a list that may not show the new item.
+    if (shoppingItem || previousItem) {
+      dispatch(snackbarShown({ message: `Added ${savedItem.name} to your stash` }));
+    }
+    offerToProject({ itemKind: kind, itemId: savedItem.id, unit, quantity });
+  }
+
   function saveAndClose(fields) {
     if (item) {
       dispatch(saveChangedFields(kind, item, fields));
     } else {
-      const savedItem = dispatch(saveNewPurchase(kind, fields, shoppingItem));
-      const { unit, quantity } = getStockFields(savedItem);
-      offerToProject({ itemKind: kind, itemId: savedItem.id, unit, quantity });
+      saveNewItem(fields);
     }
     navigation.goBack();
   }
@@ -65,7 +75,7 @@ export function ItemEditor({ kind, createValues, parseValues, KindSections }) {
       KindSections={KindSections}
       item={item}
       linkedItem={linkedItem}
-      savedName={lastSavedItem?.name}
+      lastSavedItem={lastSavedItem}
       defaultValues={createValues(item ?? { purchaseDate: today, ...getDraft() })}
       parseValues={parseValues}
       onSave={saveAndClose}

@@ -49,6 +49,36 @@ test('saving replaces the shopping item with a fabric', async () => {
   expect(listRecords('fabric')).toMatchObject([{ purchasedM: '2', pricePerM: '11.5' }]);
 });
 
+test('confirms that a shopping item was added to the stash', async () => {
+  await renderFormForShoppingItem();
+
+  await pressButton('Save fabric');
+
+  expect(await screen.findByText('Added Cupro lining to your stash')).toBeOnTheScreen();
+});
+
+test('confirms that a shopping item was added to its linked item', async () => {
+  await renderFormForShoppingItem({ itemId: fabric.id }, { fabric: [fabric] });
+  await pressButton('Add to this card instead');
+
+  await pressButton('Save purchase');
+
+  expect(await screen.findByText(`Added more ${fabric.name} to your stash`)).toBeOnTheScreen();
+});
+
+test('describes the negative stock of a linked item as a shortfall', async () => {
+  const materialUse = [
+    buildMaterialUse({ projectId: project.id, itemId: fabric.id, quantity: '3.5' }),
+  ];
+
+  await renderFormForShoppingItem(
+    { itemId: fabric.id },
+    { fabric: [{ ...fabric, purchasedM: '3' }], project: [project], materialUse },
+  );
+
+  expect(screen.getByText('In your stash, but 0.5 m short')).toBeOnTheScreen();
+});
+
 test('cancelling keeps the shopping item', async () => {
   const { listRecords } = await renderFormForShoppingItem();
 

@@ -1,4 +1,3 @@
-import { Notice } from '../../../components/display/Notice';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { PhotoListField } from '../../../components/form/PhotoListField';
 import { SwitchField } from '../../../components/form/SwitchField';
@@ -7,6 +6,7 @@ import { SectionCard } from '../../../components/layout/SectionCard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { ExistingItemChoice } from './ExistingItemChoice';
 import { PurchaseSection } from './PurchaseSection';
+import { SavedItemNotice } from './SavedItemNotice';
 import { StorageSection } from './StorageSection';
 
 /**
@@ -18,7 +18,7 @@ export function ItemForm({
   KindSections,
   item,
   linkedItem,
-  savedName,
+  lastSavedItem,
   defaultValues,
   parseValues,
   onSave,
@@ -38,12 +38,7 @@ export function ItemForm({
         onSaveAndContinue && { label: 'Save and add another', onSave: onSaveAndContinue }
       }
     >
-      {savedName && (
-        <Notice
-          tone="success"
-          message={`${savedName} is saved. The shop, date and receipt carry over.`}
-        />
-      )}
+      {lastSavedItem && <SavedItemNotice kind={kind} savedItem={lastSavedItem} />}
       {linkedItem && <ExistingItemChoice stockItem={linkedItem} onRestock={restockItem} />}
       <SectionCard icon="camera-outline" title="Photos">
         <PhotoListField name="photoIds" />

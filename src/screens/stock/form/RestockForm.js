@@ -8,6 +8,7 @@ import { parseRestockValues } from '../../../domain/stock/restockForm';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { saveChangedFields } from '../../../store/records/saveChanges';
 import { deleteRecordWithUndo } from '../../../store/records/undoableWrites';
+import { snackbarShown } from '../../../store/snackbar/snackbarSlice';
 import { saveNewPurchase } from '../../../store/stock/stockThunks';
 import { AmountAndPriceFields } from './AmountAndPriceFields';
 import { ItemSummaryRow } from './ItemSummaryRow';
@@ -22,12 +23,19 @@ export function RestockForm({ stockItem, defaultValues, restock, shoppingItem })
   const offerToProject = useProjectOffer(shoppingItem);
   const form = useValidatedForm({ defaultValues, parseValues: parseRestockValues });
 
+  function saveNewRestock(fields) {
+    dispatch(saveNewPurchase('restock', { itemKind, itemId, ...fields }, shoppingItem));
+    if (shoppingItem) {
+      dispatch(snackbarShown({ message: `Added more ${stockItem.name} to your stash` }));
+    }
+    offerToProject({ itemKind, itemId, unit, quantity: fields.quantity });
+  }
+
   function saveRestock(fields) {
     if (restock) {
       dispatch(saveChangedFields('restock', restock, fields));
     } else {
-      dispatch(saveNewPurchase('restock', { itemKind, itemId, ...fields }, shoppingItem));
-      offerToProject({ itemKind, itemId, unit, quantity: fields.quantity });
+      saveNewRestock(fields);
     }
     navigation.goBack();
   }
