@@ -18,6 +18,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { updateMaterialUse } from '../../store/projects/materialThunks';
 import { deleteRecordWithUndo } from '../../store/records/undoableWrites';
 import { selectStockItem } from '../../store/stock/stockSelectors';
+import { CurrentPriceChip } from './CurrentPriceChip';
 import { MaterialQuantityField } from './MaterialQuantityField';
 import { MaterialUseLinks } from './MaterialUseLinks';
 import { OveruseWarning } from './OveruseWarning';
@@ -78,6 +79,7 @@ export function MaterialUseSheet({ materialUse, onClose }) {
           unit={unit}
         />
       </FieldRow>
+      {stockItem && <CurrentPriceChip stockItem={stockItem} />}
       {stockItem && <OveruseWarning stockItem={stockItem} materialUseId={id} />}
     </FormSheet>
   );

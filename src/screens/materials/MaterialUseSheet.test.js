@@ -47,6 +47,21 @@ test('corrects the captured price', async () => {
   expect(screen.getByLabelText('Cost: €12.50')).toBeOnTheScreen();
 });
 
+test('replaces the captured price with the current price of its item', async () => {
+  await openSheet();
+  await pressButton('Use current price · €99.00/m');
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Cost: €99.00')).toBeOnTheScreen();
+});
+
+test.each(['10', '0'])('does not offer a current price of %s for one of 10', async (pricePerM) => {
+  await openSheet({ fabric: [{ ...fabric, pricePerM }] });
+
+  expect(screen.queryByText(/^Use current price/)).not.toBeOnTheScreen();
+});
+
 test('keeps a price that changed while the sheet was open', async () => {
   const { store } = await openSheet();
   await fillField('Length to use', '2');
