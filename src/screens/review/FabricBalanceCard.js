@@ -1,3 +1,4 @@
+import { AppText } from '../../components/AppText';
 import { Figure } from '../../components/display/Figure';
 import { FigureRow } from '../../components/display/FigureRow';
 import { SectionCard } from '../../components/layout/SectionCard';
@@ -22,6 +23,7 @@ export function FabricBalanceCard({ fabricBalance }) {
         <Figure label="Used" value={formatQuantity(fabricBalance.used, 'metres')} />
         <Figure label={label} value={formatQuantity(magnitude, 'metres')} />
       </FigureRow>
+      <AppText variant="secondary">Only finished projects count as used.</AppText>
     </SectionCard>
   );
 }

@@ -9,7 +9,7 @@ export function BoughtItemsNotice({ boughtCount }) {
 
   return (
     <Notice
-      message="Swipe a bought item left to move it to your stock."
+      message="Swipe a bought item left to move it to your stock. Clearing only takes it off this list."
       action={{
         label: `Clear ${formatCount(boughtCount, 'bought item')}`,
         onPress: () => dispatch(clearBoughtItems()),

@@ -11,6 +11,7 @@ import { markBoughtWithUndo } from '../../store/shopping/shoppingThunks';
 import { spacing } from '../../theme/layout';
 import { ShoppingItemRow } from './ShoppingItemRow';
 import { ShoppingItemSheet } from './ShoppingItemSheet';
+import { UnstockedItemsNotice } from './UnstockedItemsNotice';
 
 export function NeedToBuyCard({ projectId }) {
   const dispatch = useDispatch();
@@ -36,6 +37,7 @@ export function NeedToBuyCard({ projectId }) {
           style={styles.row}
         />
       ))}
+      <UnstockedItemsNotice projectId={projectId} />
       {addSheet.isOpen && (
         <ShoppingItemSheet initialFields={{ projectId }} onClose={addSheet.close} />
       )}

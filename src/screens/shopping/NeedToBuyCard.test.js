@@ -49,6 +49,14 @@ test('hides an item once it is ticked', async () => {
   expect(screen.getByText('Nothing to buy for this project.')).toBeOnTheScreen();
 });
 
+test('counts the bought items of its project that are not in stock yet', async () => {
+  await renderProject([lining, buildShoppingItem({ name: 'Calico', bought: true })]);
+
+  await pressByRole('checkbox', 'Cupro lining');
+
+  expect(screen.getByText(/has 1 bought item to move to your stock/)).toBeOnTheScreen();
+});
+
 test('shows a ticked item again on Undo', async () => {
   await renderProject([lining]);
   await pressByRole('checkbox', 'Cupro lining');
