@@ -10,6 +10,16 @@ export async function openProjectList(app) {
   await app.getButton('New project').waitFor();
 }
 
+export async function openProject(app, name) {
+  await openProjectList(app);
+  await app.pressButton(new RegExp(`^${name},`));
+}
+
+/** Works on a project's form and on its detail screen. */
+export function selectProjectStatus(app, status) {
+  return app.getControl('radio', PROJECT_STATUS_LABELS[status]).click();
+}
+
 export function filterProjects(app, filterLabel) {
   return app.selectMenuItem(/^Status filter/, filterLabel);
 }
@@ -19,7 +29,7 @@ export async function addProject(app, { name, status = 'want' }) {
   await openProjectList(app);
   await app.pressButton('New project');
   await app.fillField('Name', name);
-  await app.getControl('radio', PROJECT_STATUS_LABELS[status]).click();
+  await selectProjectStatus(app, status);
   await app.pressButton('Save project');
   await expect(app.getButton('Add material')).toBeVisible();
 }

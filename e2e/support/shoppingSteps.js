@@ -1,3 +1,5 @@
+import { addShop } from './settingsSteps';
+
 const SWIPE_DISTANCE = 180;
 
 /** Starts and ends on the Shopping tab. `shop` is created if needed; `project` must exist. */
@@ -13,10 +15,7 @@ export async function addShoppingItem(
     await app.fillField(/^Price per/, price);
   }
   if (shop) {
-    await app.pressButton(/^Shop:/);
-    await app.pressButton('New shop');
-    await app.getControl('dialog', 'New shop').getByRole('textbox').fill(shop);
-    await app.submitSheet('Add');
+    await addShop(app, shop);
   }
   if (project) {
     await app.selectPickerOption('Project', project);
@@ -45,4 +44,10 @@ export async function swipeShoppingRow(app, name) {
   await mouse.down();
   await mouse.move(startX - SWIPE_DISTANCE, centerY, { steps: 12 });
   await mouse.up();
+}
+
+/** Ends on the stock form, prefilled from the row of `name`. */
+export async function openStockForm(app, name) {
+  await swipeShoppingRow(app, name);
+  await app.pressButton('To stock');
 }

@@ -23,3 +23,9 @@ export async function addNotion(app, { name, amount, price = '', lowThreshold = 
   await app.pressButton('Save notion');
   await app.getText(name).waitFor();
 }
+
+/** Starts and ends on the form of a fabric or notion. */
+export async function attachReceipt(app, filePath) {
+  await app.chooseFiles('Add receipt from library', filePath);
+  await app.getButton(/^Receipt 1/).waitFor();
+}
