@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { ScreenSnackbar } from '../components/overlays/ScreenSnackbar';
+import { SnackbarTimer } from '../components/overlays/SnackbarTimer';
 import { DraftPhotosProvider } from '../components/photos/DraftPhotosProvider';
 import { FabricFormScreen } from '../screens/fabrics/FabricFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -47,6 +48,7 @@ export function RootNavigator({ initialState }) {
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <OverlayProvider>
+        <SnackbarTimer />
         <StatusBanners />
         <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={getStackScreenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,21 +7,12 @@ import { selectSnackbar, snackbarDismissed } from '../../store/snackbar/snackbar
 import { MIN_TOUCH_TARGET, radii } from '../../theme/layout';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 
-const MESSAGE_DURATION_MS = 3500;
-const UNDO_DURATION_MS = 8000;
 // Clears both the tab bar and an ActionBar.
 const BOTTOM_OFFSET = 70;
 
 export function AppSnackbar() {
   const dispatch = useDispatch();
   const { sequenceNumber, message, undoWrites } = useSelector(selectSnackbar);
-
-  useEffect(() => {
-    if (message) {
-      // iOS has no live regions.
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [sequenceNumber, message]);
 
   if (!message) {
     return null;
@@ -37,7 +27,8 @@ export function AppSnackbar() {
     <Snackbar
       key={sequenceNumber}
       visible
-      duration={undoWrites ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
+      // SnackbarTimer dismisses it.
+      duration={Infinity}
       action={undoWrites ? undoAction : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALES.text}
       onDismiss={() => dispatch(snackbarDismissed())}

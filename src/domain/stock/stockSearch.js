@@ -25,10 +25,15 @@ export function searchStockItems(stockItems, query) {
   });
 }
 
+/** An EAN-13 with a leading zero is a UPC-A barcode, which the scanner reports without it. */
+function removeEanPadding(articleNo) {
+  return articleNo.replace(/^0(?=\d{12}$)/, '');
+}
+
 /** Finds the item whose whole article number is `articleNo`, ignoring case. */
 export function findByArticleNo(stockItems, articleNo) {
-  const key = normalizeSearchText(articleNo);
+  const key = removeEanPadding(normalizeSearchText(articleNo));
   return key === ''
     ? undefined
-    : stockItems.find(({ record }) => getSearchKeys(record).articleNo === key);
+    : stockItems.find(({ record }) => removeEanPadding(getSearchKeys(record).articleNo) === key);
 }

@@ -1,5 +1,5 @@
 import { buildFabric } from '../../../dev/testing/recordBuilders';
-import { searchStockItems } from './stockSearch';
+import { findByArticleNo, searchStockItems } from './stockSearch';
 
 const stockItems = [
   { name: 'Crêpe' },
@@ -26,4 +26,10 @@ test.each([
   expect(searchStockItems(stockItems, query).map(({ record }) => record.name)).toEqual(
     expectedNames,
   );
+});
+
+test('finds a 13-digit article number by its barcode without the leading zero', () => {
+  const stockItem = { record: buildFabric({ articleNo: '0036000291452' }) };
+
+  expect(findByArticleNo([stockItem], '036000291452')).toBe(stockItem);
 });

@@ -45,5 +45,5 @@ export function ColumnRow({ column, fieldName, options, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: { flex: 2 },
-  field: { flex: 3 },
+  field: { flex: 3, minWidth: 164 },
 });

@@ -30,7 +30,12 @@ export function MaterialPicker({ kind, selectedId, isHidden, onKindChange, onSel
   );
 
   return (
-    <View aria-hidden={isHidden} style={isHidden ? styles.hidden : styles.picker}>
+    // Without `collapsable`, hiding the view would move the focused input to another native parent.
+    <View
+      collapsable={false}
+      aria-hidden={isHidden}
+      style={isHidden ? styles.hidden : styles.picker}
+    >
       <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={onKindChange} />
       <SearchInput
         label="Search materials"

@@ -18,7 +18,7 @@ export function PhotoViewerScreen({ navigation, route }) {
   const { width, height } = useWindowDimensions();
   const { pageIndex, listProps } = usePaging(width, initialIndex);
 
-  function renderPage({ item: photoId }) {
+  function renderPage({ item: photoId, index }) {
     return (
       // UIScrollView provides the pinch zoom and panning.
       <ScrollView
@@ -28,19 +28,25 @@ export function PhotoViewerScreen({ navigation, route }) {
         showsHorizontalScrollIndicator={false}
         style={{ width, height }}
       >
-        <PhotoImage
-          photoId={photoId}
-          isFullSize
-          contentFit="contain"
-          placeholderIconSize={64}
-          style={[styles.background, { width, height }]}
-        />
+        <View accessible role="img" aria-label={`Photo ${index + 1} of ${photoIds.length}`}>
+          <PhotoImage
+            photoId={photoId}
+            isFullSize
+            contentFit="contain"
+            placeholderIconSize={64}
+            style={[styles.background, { width, height }]}
+          />
+        </View>
       </ScrollView>
     );
   }
 
   return (
-    <View style={[styles.screen, styles.background]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={() => navigation.goBack()}
+      style={[styles.screen, styles.background]}
+    >
       <StatusBar style="light" />
       <FlatList data={photoIds} renderItem={renderPage} {...listProps} />
       <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { TextButton } from '../../../components/controls/TextButton';
-import { HeaderItems } from '../../../components/layout/HeaderItems';
-import { PopupMenu } from '../../../components/overlays/PopupMenu';
+import { DetailHeaderItems } from '../../../components/layout/DetailHeaderItems';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { deleteRecordWithUndo } from '../../../store/records/undoableWrites';
 
@@ -35,17 +33,9 @@ export function PatternHeaderItems({ pattern, hasProjects }) {
   ];
 
   return (
-    <HeaderItems
-      right={
-        <>
-          <TextButton
-            label="Edit"
-            variant="headerAction"
-            onPress={() => navigation.navigate('PatternForm', { patternId: pattern.id })}
-          />
-          <PopupMenu label="More actions" items={menuItems} />
-        </>
-      }
+    <DetailHeaderItems
+      menuItems={menuItems}
+      onEdit={() => navigation.navigate('PatternForm', { patternId: pattern.id })}
     />
   );
 }

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { TextButton } from '../../../components/controls/TextButton';
-import { HeaderItems } from '../../../components/layout/HeaderItems';
-import { PopupMenu } from '../../../components/overlays/PopupMenu';
+import { DetailHeaderItems } from '../../../components/layout/DetailHeaderItems';
 import { createRepeatProjectFields } from '../../../domain/projects/projectForm';
 import { useProjectDeletion } from './useProjectDeletion';
 
-/** The Edit button and the menu in the navigation bar. */
 export function ProjectActions({ summary: { project, pattern }, onEditSale }) {
   const navigation = useNavigation();
   const requestDeletion = useProjectDeletion(project);
@@ -31,17 +28,6 @@ export function ProjectActions({ summary: { project, pattern }, onEditSale }) {
   ];
 
   return (
-    <HeaderItems
-      right={
-        <>
-          <TextButton
-            label="Edit"
-            variant="headerAction"
-            onPress={() => openForm({ projectId: project.id })}
-          />
-          <PopupMenu label="More actions" items={menuItems} />
-        </>
-      }
-    />
+    <DetailHeaderItems menuItems={menuItems} onEdit={() => openForm({ projectId: project.id })} />
   );
 }

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { TextButton } from '../../../components/controls/TextButton';
 import { RECORD_ICONS } from '../../../components/icons/recordIcons';
-import { HeaderItems } from '../../../components/layout/HeaderItems';
-import { PopupMenu } from '../../../components/overlays/PopupMenu';
+import { DetailHeaderItems } from '../../../components/layout/DetailHeaderItems';
 import { isPositive } from '../../../domain/decimal';
 import { createDuplicateDraft } from '../../../domain/stock/itemDrafts';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -43,18 +41,7 @@ export function StockHeaderActions({ stockItem }) {
 
   return (
     <>
-      <HeaderItems
-        right={
-          <>
-            <TextButton
-              label="Edit"
-              variant="headerAction"
-              onPress={() => openForm({ itemId: stockItem.id })}
-            />
-            <PopupMenu label="More actions" items={menuItems} />
-          </>
-        }
-      />
+      <DetailHeaderItems menuItems={menuItems} onEdit={() => openForm({ itemId: stockItem.id })} />
       {shoppingSheet.isOpen && (
         <ShoppingItemSheet initialFields={reorderFields} onClose={shoppingSheet.close} />
       )}

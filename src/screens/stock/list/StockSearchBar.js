@@ -19,9 +19,10 @@ export function StockSearchBar({ kind, query, onCreate }) {
   }
 
   function searchByBarcode(articleNo) {
-    if (findByArticleNo(query.allItems, articleNo)) {
+    const stockItem = findByArticleNo(query.allItems, articleNo);
+    if (stockItem) {
       query.resetQuery();
-      query.updateQuery({ searchText: articleNo });
+      query.updateQuery({ searchText: stockItem.record.articleNo });
     } else {
       offerNewItem(articleNo);
     }
