@@ -54,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.field - 2,
   },
   selectedSegment: { backgroundColor: colors.primary },
