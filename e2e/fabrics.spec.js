@@ -1,4 +1,5 @@
 import { addFabric } from './support/stockSteps';
+import { waitUntilSynced } from './support/syncSteps';
 import { expect, test } from './support/test';
 
 test('an empty app shows "No fabrics yet" with an Add button', async ({ app }) => {
@@ -35,6 +36,7 @@ test("a fabric's photo reaches a second device", async ({ app, openDevice }) => 
   await app.fillField('Name', 'Sage washed linen');
   await app.fillField('Length bought', '3');
   await app.pressButton('Save fabric');
+  await waitUntilSynced(app);
 
   const secondDevice = await openDevice({ device: '2' });
 

@@ -4,6 +4,9 @@ from config.settings.rates import read_rate
 if not REDIS_URL:
     from config.settings.in_memory import *
 
+# `devserver` starts no worker, even with Redis.
+CELERY_TASK_ALWAYS_EAGER = True
+
 SECRET_KEY = "django-insecure-development-only"
 ALLOWED_HOSTS = ["localhost", "127.0.0.1"]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]

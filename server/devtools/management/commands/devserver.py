@@ -24,6 +24,8 @@ class Command(BaseCommand):
             ) from error
         call_command("migrate", verbosity=0)
         connection.close()
+        self.stdout.write(f"Starting the API on http://localhost:{settings.API_PORT}")
+        self.stdout.flush()
 
         # uvicorn raises the signal again after its shutdown, and exits with 0 only for SIGINT.
         signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -32,6 +34,6 @@ class Command(BaseCommand):
             host="127.0.0.1",
             port=settings.API_PORT,
             lifespan="off",
-            access_log=False,
+            log_level="warning",
             timeout_graceful_shutdown=3,
         )
