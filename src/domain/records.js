@@ -36,6 +36,11 @@ export function isLaterTimestamp(timestamp, otherTimestamp) {
   return Date.parse(timestamp) > Date.parse(otherTimestamp);
 }
 
+/** True if there is no `storedRecord`, or a version written at `updatedAt` is strictly newer. */
+export function supersedesRecord(updatedAt, storedRecord) {
+  return !storedRecord || isLaterTimestamp(updatedAt, storedRecord.updatedAt);
+}
+
 /** False for a tombstone and for the `undefined` that a dangling reference resolves to. */
 export function isActiveRecord(record) {
   return record !== undefined && !record.deleted;

@@ -1,4 +1,4 @@
-import { isActiveRecord, isLaterTimestamp, RECORD_TYPES } from '../records';
+import { isActiveRecord, isLaterTimestamp, RECORD_TYPES, supersedesRecord } from '../records';
 
 /**
  * What restoring does with one record of a backup. `deletedSince` and `editedSince` keep the stored
@@ -12,7 +12,7 @@ import { isActiveRecord, isLaterTimestamp, RECORD_TYPES } from '../records';
  */
 
 function isBackupNewer({ record, storedRecord }) {
-  return !storedRecord || isLaterTimestamp(record.updatedAt, storedRecord.updatedAt);
+  return supersedesRecord(record.updatedAt, storedRecord);
 }
 
 function getOutcome({ record, storedRecord }) {

@@ -1,11 +1,12 @@
 import { formatPatternCsv } from '../../domain/export/patternCsv';
 import { formatProjectCsv } from '../../domain/export/projectCsv';
 import { formatStockCsv } from '../../domain/export/stockCsv';
-import { compareByCreation, compareByName } from '../../domain/ordering';
+import { compareByName } from '../../domain/ordering';
 import { getStockFields } from '../../domain/stock/itemFields';
 import { selectDirectoryEntryName } from '../directories/directorySelectors';
 import { selectPatternSummaries } from '../patterns/patternSelectors';
-import { selectProjectCosts, selectUsesByProjectId } from '../projects/costSelectors';
+import { selectProjectCosts } from '../projects/costSelectors';
+import { selectProjectMaterialUses } from '../projects/materialSelectors';
 import { selectQueuePositions } from '../projects/queueSelectors';
 import { selectActiveRecord, selectActiveRecords, selectRecord } from '../records/recordSelectors';
 import { selectFormatSettings, selectFormatters } from '../settings/settingSelectors';
@@ -21,8 +22,7 @@ function selectStockCsv(state, kind) {
 
 function selectMaterialLabels(state, projectId) {
   const { formatQuantity } = selectFormatters(state);
-  const materialUses = selectUsesByProjectId(state).get(projectId) ?? [];
-  return [...materialUses].sort(compareByCreation).flatMap(({ itemKind, itemId, quantity }) => {
+  return selectProjectMaterialUses(state, projectId).flatMap(({ itemKind, itemId, quantity }) => {
     const item = selectRecord(state, itemKind, itemId);
     return item ? `${item.name} (${formatQuantity(quantity, getStockFields(item).unit)})` : [];
   });

@@ -1,4 +1,4 @@
-import { EPOCH_TIMESTAMP, getNextTimestamp, isLaterTimestamp } from '../../domain/records';
+import { EPOCH_TIMESTAMP, getNextTimestamp, supersedesRecord } from '../../domain/records';
 import { createSettingRecord } from '../../domain/settings';
 import { selectCurrency } from '../settings/settingSelectors';
 import { recordsSaved } from './recordActions';
@@ -31,7 +31,7 @@ function applyEdit(storedRecord, fields, timestamp) {
 }
 
 function applyVersionedWrite(storedRecord, record, updatedAt) {
-  if (storedRecord && !isLaterTimestamp(updatedAt, storedRecord.updatedAt)) {
+  if (!supersedesRecord(updatedAt, storedRecord)) {
     return null;
   }
   return { createdAt: updatedAt, deleted: false, ...record, updatedAt };

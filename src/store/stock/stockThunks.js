@@ -1,4 +1,5 @@
 import { negateDecimal } from '../../domain/decimal';
+import { createMaterialUse } from '../../domain/projects/materialUse';
 import { deriveRecordId } from '../../domain/records';
 import { getCurrentDate } from '../device/deviceSlice';
 import { saveRecord, saveRecords } from '../records/saveRecords';
@@ -37,15 +38,7 @@ export function saveNewPurchase(type, fields, shoppingItem) {
 /** Adds `quantity` of an item to a project, at the item's present unit price. */
 export function addPurchaseToProject({ projectId, itemKind, itemId, quantity }) {
   return (dispatch, getState) => {
-    const { unitPrice } = selectStockItem(getState(), itemKind, itemId);
-    dispatch(
-      saveRecord('materialUse', {
-        projectId,
-        itemKind,
-        itemId,
-        quantity,
-        unitPriceAtUse: unitPrice,
-      }),
-    );
+    const stockItem = selectStockItem(getState(), itemKind, itemId);
+    dispatch(saveRecord('materialUse', createMaterialUse(stockItem, { projectId, quantity })));
   };
 }

@@ -1,5 +1,5 @@
 import { listPhotoIds } from '../../domain/photos';
-import { isLaterTimestamp } from '../../domain/records';
+import { supersedesRecord } from '../../domain/records';
 import { selectPhoto } from '../../store/photos/photoSelectors';
 import { photosUpserted } from '../../store/photos/photosSlice';
 import { recordsSaved } from '../../store/records/recordActions';
@@ -10,8 +10,7 @@ import { downloadPhotoFiles, listMissingSizes } from '../photos/photoFiles';
 import { pullPages } from '../records/pullRecords';
 
 function isNewerThanLocal(state, { type, record }) {
-  const localRecord = state.records[type]?.[record.id];
-  return !localRecord || isLaterTimestamp(record.updatedAt, localRecord.updatedAt);
+  return supersedesRecord(record.updatedAt, state.records[type]?.[record.id]);
 }
 
 /** Saves the newer records of the session's owner as pending. Returns the ids of all its photos. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
+import { NameHeading } from '../../../components/display/NameHeading';
 import { RECORD_ICONS } from '../../../components/icons/recordIcons';
 import { PhotoImage } from '../../../components/photos/PhotoImage';
 import { listPhotoIds } from '../../../domain/photos';
 import { radii, spacing } from '../../../theme/layout';
-import { NameHeading } from '../../projects/detail/NameHeading';
 
 export function PatternHeader({ pattern }) {
   const navigation = useNavigation();

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
+import { NameHeading } from '../../../components/display/NameHeading';
 import { RECORD_ICONS } from '../../../components/icons/recordIcons';
 import { Thumbnail } from '../../../components/photos/Thumbnail';
 import { formatQueuePosition } from '../../../domain/projects/queue';
 import { joinDetails } from '../../../domain/text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/layout';
-import { NameHeading } from './NameHeading';
 import { PatternLink } from './PatternLink';
 
 function formatDates({ status, startDate, finishDate }, formatDate) {

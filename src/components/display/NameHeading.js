@@ -1,4 +1,4 @@
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../AppText';
 
 const LONG_NAME_LENGTH = 40;
 
